@@ -1,0 +1,113 @@
+import { type ReactNode, useState } from 'react';
+import { RefreshControl, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ScreenHeader, type ScreenHeaderProps } from '@/components/ui/ScreenHeader';
+import { StepBar, type StepBarProps } from '@/components/ui/StepBar';
+import { colors, spacing } from '@/constants/theme';
+
+interface ScreenProps extends Partial<ScreenHeaderProps> {
+  children: ReactNode;
+  step?: StepBarProps;
+  /** Pinned to the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** False for a body that scrolls itself, such as a virtualised list; it then gets no padding. */
+  isScrollable?: boolean;
+  /** Enables pull to refresh; the indicator shows until the promise settles. */
+  onRefresh?(): Promise<unknown>;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+/** Room for the rest of the focused field and its error message, below the caret. */
+const FOCUSED_FIELD_MARGIN = 56;
+
+export function Screen({
+  children,
+  title,
+  step,
+  footer,
+  isScrollable = true,
+  onRefresh,
+  contentStyle,
+  ...headerProps
+}: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const bottomPadding = Math.max(insets.bottom, spacing.lg);
+  const keyboardOverlap = bottomPadding - spacing.md;
+
+  async function refreshContent(): Promise<void> {
+    setIsRefreshing(true);
+    try {
+      await onRefresh?.();
+    } finally {
+      setIsRefreshing(false);
+    }
+  }
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      {title === undefined ? null : (
+        <View style={styles.header}>
+          <ScreenHeader title={title} {...headerProps} />
+          {step ? <StepBar {...step} /> : null}
+        </View>
+      )}
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          // A new step starts at the top.
+          key={step?.label}
+          bottomOffset={(footer ? footerHeight - keyboardOverlap : 0) + FOCUSED_FIELD_MARGIN}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={
+            onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refreshContent} />
+          }
+          style={styles.body}
+          contentContainerStyle={[styles.content, !footer && { paddingBottom: bottomPadding }, contentStyle]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" style={styles.body}>
+          <View style={[styles.body, !footer && { paddingBottom: insets.bottom }, contentStyle]}>
+            {children}
+          </View>
+        </KeyboardAvoidingView>
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: keyboardOverlap }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: bottomPadding }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  body: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    backgroundColor: colors.background,
+  },
+});
