@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useAdapters } from '@/context/AdaptersContext';
 import { useBranding } from '@/context/BrandingContext';
+import { useServices } from '@/context/ServicesContext';
 import { type AmountFormat, createAmountFormat, formatAmount } from '@/lib/amounts';
 import * as dates from '@/lib/dates';
 import { NO_BREAK_SPACE } from '@/lib/formatting';
@@ -37,13 +38,14 @@ function getAmountFormat(locale: string, minorUnits: number): AmountFormat {
 /** Formatters bound to the phone's locale and the bank's currency and time zone. */
 export function useFormatters(): Formatters {
   const { device } = useAdapters();
+  const { clock } = useServices();
   const { currency, minorUnits, timeZone } = useBranding();
 
   return useMemo(() => {
     const locale = device.getLocale();
     const amountFormat = getAmountFormat(locale, minorUnits);
     const getBusinessDate = (instant: dates.Instant) => dates.getBusinessDate(instant, timeZone);
-    const getToday = () => getBusinessDate(Date.now());
+    const getToday = () => getBusinessDate(clock.getServerTimeMs());
     const formatDayLabel = (calendarDate: string) => dates.formatDayLabel(calendarDate, getToday(), locale);
     const formatTime = (instant: dates.Instant) => dates.formatTime(instant, locale, timeZone);
     return {
@@ -62,5 +64,5 @@ export function useFormatters(): Formatters {
       getBusinessDate,
       getToday,
     };
-  }, [currency, device, minorUnits, timeZone]);
+  }, [clock, currency, device, minorUnits, timeZone]);
 }

@@ -3,10 +3,10 @@ import { Animated, Easing, Modal, Pressable, ScrollView, StyleSheet, View } from
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ActivityBoundary } from '@/components/session/ActivityBoundary';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { colors, durationsMs, radii, spacing } from '@/constants/theme';
-import { useRecordActivity } from '@/hooks/useRecordActivity';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 interface BottomSheetProps {
@@ -23,7 +23,6 @@ const SLIDE_DISTANCE = 120;
 
 function SheetPanel({ title, onClose, children, footer, isScrollable = true }: BottomSheetProps) {
   const insets = useSafeAreaInsets();
-  const recordActivity = useRecordActivity();
   const isMotionReduced = useReducedMotion();
   const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
 
@@ -39,7 +38,7 @@ function SheetPanel({ title, onClose, children, footer, isScrollable = true }: B
   }, [isMotionReduced, translateY]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" onTouchStart={() => recordActivity()} style={styles.overlay}>
+    <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
       <Pressable
         aria-hidden
         accessible={false}
@@ -85,7 +84,9 @@ export function BottomSheet(props: BottomSheetProps) {
       visible={props.isVisible}
       onRequestClose={props.onClose}
     >
-      <SheetPanel {...props} />
+      <ActivityBoundary style={styles.fill}>
+        <SheetPanel {...props} />
+      </ActivityBoundary>
     </Modal>
   );
 }

@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { colors, fonts, radii, sizes, spacing } from '@/constants/theme';
 import { useAdapters } from '@/context/AdaptersContext';
-import { useRecordActivity } from '@/hooks/useRecordActivity';
+import { useRecordActivity } from '@/context/ActivityContext';
 import { useScreenSize } from '@/hooks/useScreenSize';
 
 interface KeypadProps {

@@ -11,8 +11,7 @@ import { useAdapters } from '@/context/AdaptersContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useScreenSize } from '@/hooks/useScreenSize';
 import { getErrorMessage } from '@/lib/api/errorMessages';
-
-const PIN_LENGTH = 6;
+import { PIN_LENGTH } from '@/lib/pin/rules';
 
 interface PinPadProps {
   title: string;

@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { colors, sizes, spacing, typography } from '@/constants/theme';
-import { useRecordActivity } from '@/hooks/useRecordActivity';
+import { useRecordActivity } from '@/context/ActivityContext';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'secureTextEntry'> {
   ref?: Ref<TextInput>;

@@ -1,0 +1,52 @@
+import { Banner } from '@/components/ui/Banner';
+import { PinPad } from '@/components/ui/PinPad';
+import { useServices } from '@/context/ServicesContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+interface DeviceMode {
+  mode: 'device';
+  /** Checks `pin` and signs the collection in one operation; rejects with `WrongPinError`. */
+  onPinEntered(pin: string): Promise<unknown>;
+}
+
+interface OnlineMode {
+  mode: 'online';
+  onApproved(pinProof: string): Promise<unknown> | void;
+}
+
+type PinApprovalProps = (DeviceMode | OnlineMode) & {
+  /** Completes "Enter your PIN", such as "to collect KES 20.00 from Grace". */
+  purpose: string;
+  /** A substring of `purpose` to set in semibold. */
+  emphasis?: string;
+};
+
+/** The PIN step of every flow. The keypad is locked until the callback settles, and shows its rejection. */
+export function PinApproval(props: PinApprovalProps) {
+  const services = useServices();
+  const isOnline = useIsOnline();
+
+  async function approveWithPin(pin: string): Promise<void> {
+    if (props.mode === 'device') await props.onPinEntered(pin);
+    else await props.onApproved(await services.pin.verifyOnline(pin));
+  }
+
+  return (
+    <>
+      {props.mode === 'online' && !isOnline ? (
+        <Banner
+          tone="warning"
+          icon="cloud-offline-outline"
+          title="Connection needed."
+          message="Reconnect to approve this."
+        />
+      ) : null}
+      <PinPad
+        title="Enter your PIN"
+        subtitle={props.purpose}
+        emphasis={props.emphasis}
+        onComplete={approveWithPin}
+      />
+    </>
+  );
+}
