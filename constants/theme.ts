@@ -53,7 +53,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const radii = { tile: 12, control: 14, card: 16, hero: 24, pill: 999 } as const;
 
-export const sizes = { touchTarget: 48, control: 54, row: 56 } as const;
+export const sizes = { touchTarget: 48, control: 54, row: 56, menuIcon: 34 } as const;
 
 export const shadows = { card: '0 1px 4px rgba(17, 17, 17, 0.05)' } as const;
 

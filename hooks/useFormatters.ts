@@ -24,6 +24,7 @@ export interface Formatters {
   formatDayLabel(calendarDate: string): string;
   getBusinessDate(instant: dates.Instant): string;
   getToday(): string;
+  getHour(instant: dates.Instant): number;
 }
 
 const amountFormatCache = new Map<string, AmountFormat>();
@@ -63,6 +64,7 @@ export function useFormatters(): Formatters {
       formatDayLabel,
       getBusinessDate,
       getToday,
+      getHour: (instant) => dates.getHour(instant, timeZone),
     };
   }, [clock, currency, device, minorUnits, timeZone]);
 }

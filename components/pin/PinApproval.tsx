@@ -1,7 +1,6 @@
-import { Banner } from '@/components/ui/Banner';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { PinPad } from '@/components/ui/PinPad';
 import { useServices } from '@/context/ServicesContext';
-import { useIsOnline } from '@/hooks/useIsOnline';
 
 interface DeviceMode {
   mode: 'device';
@@ -24,7 +23,6 @@ type PinApprovalProps = (DeviceMode | OnlineMode) & {
 /** The PIN step of every flow. The keypad is locked until the callback settles, and shows its rejection. */
 export function PinApproval(props: PinApprovalProps) {
   const services = useServices();
-  const isOnline = useIsOnline();
 
   async function approveWithPin(pin: string): Promise<void> {
     if (props.mode === 'device') await props.onPinEntered(pin);
@@ -33,14 +31,7 @@ export function PinApproval(props: PinApprovalProps) {
 
   return (
     <>
-      {props.mode === 'online' && !isOnline ? (
-        <Banner
-          tone="warning"
-          icon="cloud-offline-outline"
-          title="Connection needed."
-          message="Reconnect to approve this."
-        />
-      ) : null}
+      {props.mode === 'online' ? <OfflineBanner message="Reconnect to approve this." /> : null}
       <PinPad
         title="Enter your PIN"
         subtitle={props.purpose}

@@ -24,6 +24,7 @@ export interface ListRowProps {
   /** Draws the row's own part of a card, for a virtualised list. Omit inside a `ListGroup`. */
   position?: RowPosition;
   'aria-label'?: string;
+  tabIndex?: 0 | -1;
 }
 
 export function getRowPosition(index: number, rowCount: number): RowPosition {
@@ -44,6 +45,7 @@ export function ListRow({
   isDisabled = false,
   position,
   'aria-label': ariaLabel,
+  tabIndex,
 }: ListRowProps) {
   const { hasLargeText } = useScreenSize();
   const content = (
@@ -74,7 +76,13 @@ export function ListRow({
       ]}
     >
       {onPress ? (
-        <Touchable aria-label={ariaLabel} disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
+        <Touchable
+          aria-label={ariaLabel}
+          tabIndex={tabIndex}
+          disabled={isDisabled}
+          onPress={() => onPress()}
+          style={styles.row}
+        >
           {content}
         </Touchable>
       ) : (

@@ -1,0 +1,41 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
+import { DrawerActions } from 'expo-router/react-navigation';
+
+import { ActionTiles } from '@/components/home/ActionTiles';
+import { CollectCashTile } from '@/components/home/CollectCashTile';
+import { HomeBanners } from '@/components/home/HomeBanners';
+import { TodayCard } from '@/components/home/TodayCard';
+import { BankLogo } from '@/components/ui/BankLogo';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { useBranding } from '@/context/BrandingContext';
+import { useAgent } from '@/context/SessionContext';
+
+export default function HomeScreen() {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const { bankName } = useBranding();
+  const { branchName } = useAgent();
+
+  return (
+    <Screen
+      title={bankName}
+      subtitle={branchName}
+      headerLeft={
+        <IconButton
+          icon="menu"
+          label="Open menu"
+          onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+        />
+      }
+      headerRight={<BankLogo />}
+      onRefresh={() => queryClient.invalidateQueries()}
+    >
+      <TodayCard />
+      <HomeBanners />
+      <CollectCashTile />
+      <ActionTiles approvalCount={0} />
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { CodeField } from '@/components/auth/CodeField';
+import { ResendCode } from '@/components/auth/ResendCode';
+import { Button } from '@/components/ui/Button';
+import { ResultHeader } from '@/components/ui/ResultHeader';
+import { Screen } from '@/components/ui/Screen';
+import { useVerifyCode } from '@/hooks/session/useSignIn';
+import { getErrorMessage } from '@/lib/api/errorMessages';
+import { isConnectionError } from '@/lib/api/errors';
+import { CODE_LENGTH } from '@/lib/session/forms';
+
+export default function CodeScreen() {
+  const { challengeId, email } = useLocalSearchParams<{ challengeId?: string; email?: string }>();
+  const verifyCode = useVerifyCode();
+  const [code, setCode] = useState('');
+
+  if (!challengeId) return <Redirect href="/sign-in" />;
+
+  const submitCode = (completeCode: string) =>
+    verifyCode.mutate(
+      { challengeId, code: completeCode },
+      // A code that never reached the server stays, for another try.
+      { onError: (error) => setCode(isConnectionError(error) ? completeCode : '') },
+    );
+
+  function changeCode(nextCode: string): void {
+    if (verifyCode.isPending || nextCode === code) return;
+    setCode(nextCode);
+    if (nextCode.length === CODE_LENGTH) submitCode(nextCode);
+    else verifyCode.reset();
+  }
+
+  return (
+    <Screen
+      title="Sign in"
+      footer={
+        <Button
+          label="Continue"
+          isLoading={verifyCode.isPending}
+          disabledReason={code.length < CODE_LENGTH ? `Enter all ${CODE_LENGTH} digits to continue.` : null}
+          onPress={() => submitCode(code)}
+        />
+      }
+    >
+      <ResultHeader
+        icon="mail"
+        tone="brand"
+        title="Check your e-mail"
+        subtitle={`We sent a code to ${email ?? 'you'}. It works for 5 minutes.`}
+        emphasis={email}
+      />
+      <CodeField
+        value={code}
+        onChange={changeCode}
+        error={verifyCode.error ? getErrorMessage(verifyCode.error) : undefined}
+      />
+      <ResendCode challengeId={challengeId} />
+    </Screen>
+  );
+}

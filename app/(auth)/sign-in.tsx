@@ -1,0 +1,27 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { BankIdentity } from '@/components/auth/BankIdentity';
+import { SignInForm } from '@/components/auth/SignInForm';
+import { WaitingCollectionsNotice } from '@/components/auth/WaitingCollectionsNotice';
+import { AppVersion } from '@/components/settings/AppVersion';
+import { Screen } from '@/components/ui/Screen';
+import { spacing } from '@/constants/theme';
+
+export default function SignInScreen() {
+  const router = useRouter();
+  return (
+    <Screen>
+      <View style={styles.body}>
+        <BankIdentity />
+        <WaitingCollectionsNotice />
+        <SignInForm onCodeSent={(params) => router.navigate({ pathname: '/code', params })} />
+      </View>
+      <AppVersion />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+});
