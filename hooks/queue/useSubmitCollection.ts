@@ -1,0 +1,7 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useServices } from '@/context/ServicesContext';
+
+export function useSubmitCollection() {
+  return useMutation({ mutationFn: useServices().collections.submit });
+}

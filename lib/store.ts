@@ -1,0 +1,29 @@
+import type { Unsubscribe } from '@/lib/adapters';
+
+/** An observable value in the shape that React's `useSyncExternalStore` takes. */
+export interface ReadonlyStore<State> {
+  getState(): State;
+  subscribe(listener: () => void): Unsubscribe;
+}
+
+export interface Store<State> extends ReadonlyStore<State> {
+  setState(state: State): void;
+}
+
+export function createStore<State>(initialState: State): Store<State> {
+  let state = initialState;
+  const listeners = new Set<() => void>();
+
+  return {
+    getState: () => state,
+    setState(nextState) {
+      if (Object.is(state, nextState)) return;
+      state = nextState;
+      listeners.forEach((listener) => listener());
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
