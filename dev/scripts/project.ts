@@ -5,6 +5,8 @@ import path from 'node:path';
 export const PROJECT_ROOT = path.resolve(__dirname, '../..');
 export const PREVIEW_ROOT = path.join(PROJECT_ROOT, 'dev/preview');
 export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
+/** Keeps the Expo CLI from contacting Expo's servers. */
+export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 const PYTHON_PATH = path.join(
   PROJECT_ROOT,

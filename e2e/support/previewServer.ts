@@ -6,7 +6,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 import { LOOPBACK_HOST } from '@/dev/scripts/network';
-import { EXPO_CLI_PATH, PREVIEW_ROOT } from '@/dev/scripts/project';
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT, PREVIEW_ROOT } from '@/dev/scripts/project';
 
 const CONTENT_TYPES: Record<string, string> = {
   '.html': 'text/html; charset=utf-8',
@@ -18,7 +18,7 @@ export async function exportPreview(outputDirectory: string): Promise<void> {
   await promisify(execFile)(
     process.execPath,
     [EXPO_CLI_PATH, 'export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
-    { cwd: PREVIEW_ROOT, env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+    { cwd: PREVIEW_ROOT, env: { ...process.env, ...EXPO_ENVIRONMENT } },
   );
 }
 
