@@ -1,0 +1,18 @@
+"""Fills an empty database with an invented bank."""
+
+from sqlalchemy import exists, select
+
+from dev.server.seed.bank import seed_bank
+from dev.server.seed.customers import seed_customers
+from dev.server.seed.transactions import seed_transactions
+from fieldteller.agents.models import Agent
+from fieldteller.context import AppContext
+
+
+def seed_empty_database(context: AppContext) -> None:
+    with context.database.write() as db:
+        if db.scalar(select(exists().select_from(Agent))):
+            return
+        agents = seed_bank(db)
+        seed_customers(db, agents)
+        seed_transactions(db, context.settings, agents)

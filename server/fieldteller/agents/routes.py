@@ -1,0 +1,15 @@
+from fastapi import APIRouter
+
+from fieldteller.agents import service
+from fieldteller.agents.schemas import AgentSummary
+from fieldteller.auth.dependencies import CurrentSupervisor
+from fieldteller.context import Context
+from fieldteller.schemas import Page
+
+router = APIRouter(prefix="/agents", tags=["agents"])
+
+
+@router.get("")
+def list_branch_agents(context: Context, supervisor: CurrentSupervisor) -> Page[AgentSummary]:
+    with context.database.read() as db:
+        return Page(items=service.list_branch_agents(db, supervisor.branch_id), next_cursor=None)

@@ -1,0 +1,69 @@
+"""Builds the ASGI application."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+
+from fieldteller.agents.routes import router as agents_router
+from fieldteller.auth.dependencies import MAX_CONCURRENT_SIGN_IN_COUNT
+from fieldteller.auth.routes import router as auth_router
+from fieldteller.bank.routes import router as bank_router
+from fieldteller.context import AppContext
+from fieldteller.customers.routes import router as customers_router
+from fieldteller.database import Database
+from fieldteller.error_handlers import register_error_handlers
+from fieldteller.errors import ErrorBody
+from fieldteller.health.routes import router as health_router
+from fieldteller.jobs import create_scheduler
+from fieldteller.mail.mailer import Mailer
+from fieldteller.pin.routes import router as pin_router
+from fieldteller.settings import Settings
+from fieldteller.transactions.routes import router as transactions_router
+
+MAX_BODY_BYTE_COUNT = 1024 * 1024
+
+ROUTERS = [
+    transactions_router,
+    auth_router,
+    pin_router,
+    bank_router,
+    agents_router,
+    customers_router,
+    health_router,
+]
+
+
+@asynccontextmanager
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    scheduler = create_scheduler(app.state.context)
+    scheduler.start()
+    yield
+    scheduler.shutdown()
+    app.state.context.database.close()
+
+
+def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
+    app = FastAPI(
+        title="FieldTeller API",
+        version=version("fieldteller"),
+        lifespan=manage_lifespan,
+        responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
+        generate_unique_id_function=lambda route: route.name,
+        separate_input_output_schemas=False,
+        # The interactive documentation loads scripts from a CDN, and telemetry records query strings.
+        openapi_url=None,
+        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
+    )
+    app.state.context = AppContext(settings, Database(settings.get_database_url()), mailer)
+    app.state.sign_in_semaphore = asyncio.Semaphore(MAX_CONCURRENT_SIGN_IN_COUNT)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    app.add_middleware(GZipMiddleware, minimum_size=1000, compresslevel=6)
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTE_COUNT)
+    return app

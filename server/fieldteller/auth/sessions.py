@@ -1,0 +1,56 @@
+"""The lifetime of an agent's sessions."""
+
+from datetime import timedelta
+
+from sqlalchemy import ColumnElement, bindparam, update
+from sqlalchemy.orm import Session
+
+from fieldteller.agents.models import Agent
+from fieldteller.agents.service import SELECT_PROFILES
+from fieldteller.auth.models import AgentSession
+from fieldteller.auth.schemas import Caller
+from fieldteller.clock import get_utc_now
+from fieldteller.errors import ApiError, ErrorCode
+
+SESSION_LIFETIME = timedelta(hours=12)
+
+_SELECT_CALLER = (
+    SELECT_PROFILES.add_columns(AgentSession.id.label("session_id"))
+    .join(AgentSession, AgentSession.agent_id == Agent.id)
+    .where(
+        AgentSession.id == bindparam("session_id"),
+        AgentSession.ends_at > bindparam("now"),
+        ~AgentSession.is_revoked,
+        Agent.is_active,
+    )
+)
+
+
+def create_session(db: Session, agent_id: str) -> AgentSession:
+    now = get_utc_now()
+    session = AgentSession(agent_id=agent_id, created_at=now, ends_at=now + SESSION_LIFETIME)
+    db.add(session)
+    db.flush()
+    return session
+
+
+def get_caller(db: Session, session_id: str) -> Caller:
+    row = db.connection().execute(_SELECT_CALLER, {"session_id": session_id, "now": get_utc_now()}).first()
+    if row is None:
+        raise ApiError(ErrorCode.SESSION_ENDED, f"session {session_id} has ended")
+    return Caller.model_validate(row._asdict())
+
+
+def end_sessions(db: Session, agent_id: str, *conditions: ColumnElement[bool]) -> None:
+    """End the agent's open sessions that match `conditions`, or all of them."""
+    now = get_utc_now()
+    db.execute(
+        update(AgentSession)
+        .where(
+            AgentSession.agent_id == agent_id,
+            AgentSession.created_at > now - SESSION_LIFETIME,
+            ~AgentSession.is_revoked,
+            *conditions,
+        )
+        .values(is_revoked=True, ends_at=now)
+    )

@@ -1,0 +1,80 @@
+"""Database engines, and the read and write units of work that services open."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+from sqlite3 import Connection as SqliteConnection
+
+from sqlalchemy import URL, Connection, Engine, create_engine, event, make_url
+from sqlalchemy.orm import Session, sessionmaker
+
+BUSY_TIMEOUT_SECONDS = 10
+POOL_SIZE = 10
+
+
+class Database:
+    """Open one unit of work at a time in a thread, and never hash or send mail inside `write`.
+
+    On SQLite, writers queue for a single connection. On PostgreSQL they run concurrently, so a
+    service locks the rows that it checks: agents first, then ledger accounts, each in id order.
+    """
+
+    def __init__(self, database_url: str) -> None:
+        url = make_url(database_url)
+        self.is_sqlite = url.get_backend_name() == "sqlite"
+        if self.is_sqlite:
+            Path(url.database or "").parent.mkdir(parents=True, exist_ok=True)
+            self.read_engine = _create_sqlite_engine(url, POOL_SIZE, "BEGIN")
+            self.write_engine = _create_sqlite_engine(url, 1, "BEGIN IMMEDIATE")
+        else:
+            self.read_engine = _create_postgresql_engine(url)
+            self.write_engine = _create_postgresql_engine(url)
+        self._create_read_session = sessionmaker(self.read_engine)
+        self._create_write_session = sessionmaker(self.write_engine, expire_on_commit=False)
+
+    @contextmanager
+    def read(self) -> Iterator[Session]:
+        with self._create_read_session() as db:
+            yield db
+
+    @contextmanager
+    def write(self) -> Iterator[Session]:
+        """Commit when the block exits, or roll back when it raises."""
+        with self._create_write_session.begin() as db:
+            yield db
+
+    def close(self) -> None:
+        self.read_engine.dispose()
+        self.write_engine.dispose()
+
+
+def _create_sqlite_engine(url: URL, pool_size: int, begin_statement: str) -> Engine:
+    engine = create_engine(
+        url,
+        pool_size=pool_size,
+        max_overflow=0,
+        hide_parameters=True,
+        connect_args={"timeout": BUSY_TIMEOUT_SECONDS, "isolation_level": None},
+    )
+
+    @event.listens_for(engine, "connect")
+    def configure_connection(connection: SqliteConnection, _record: object) -> None:
+        connection.execute("PRAGMA journal_mode = WAL")
+        connection.execute("PRAGMA synchronous = FULL")
+        connection.execute("PRAGMA foreign_keys = ON")
+
+    @event.listens_for(engine, "begin")
+    def begin_transaction(connection: Connection) -> None:
+        connection.exec_driver_sql(begin_statement)
+
+    return engine
+
+
+def _create_postgresql_engine(url: URL) -> Engine:
+    return create_engine(
+        url.set(drivername="postgresql+psycopg"),
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_pre_ping=True,
+        hide_parameters=True,
+    )

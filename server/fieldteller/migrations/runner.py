@@ -1,0 +1,36 @@
+"""Runs the Alembic migrations that ship inside the package."""
+
+from importlib import import_module
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config
+from alembic.runtime.migration import MigrationContext
+from alembic.script import ScriptDirectory
+from sqlalchemy import MetaData
+
+from fieldteller.columns import Base
+from fieldteller.database import Database
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent
+
+
+def load_metadata() -> MetaData:
+    """Import every feature package's models, and return their tables."""
+    for models_path in MIGRATIONS_DIRECTORY.parent.glob("*/models.py"):
+        import_module(f"fieldteller.{models_path.parent.name}.models")
+    return Base.metadata
+
+
+def migrate_database(database: Database) -> None:
+    config = Config()
+    config.set_main_option("script_location", "fieldteller:migrations")
+    with database.write_engine.begin() as connection:
+        config.attributes["connection"] = connection
+        command.upgrade(config, "head")
+
+
+def is_schema_current(database: Database) -> bool:
+    with database.read_engine.connect() as connection:
+        current_revision = MigrationContext.configure(connection).get_current_revision()
+    return current_revision == ScriptDirectory(MIGRATIONS_DIRECTORY).get_current_head()

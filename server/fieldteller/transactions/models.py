@@ -1,0 +1,71 @@
+from datetime import date, datetime
+from enum import StrEnum, auto
+
+from sqlalchemy import Double, ForeignKey, Index, and_
+from sqlalchemy.orm import Mapped, mapped_column
+
+from fieldteller.columns import Base, Key, PrimaryId
+from fieldteller.errors import ErrorCode
+
+# The sort columns, then the filter columns, so that totals and filter sums read only the index.
+_HISTORY_INDEX_COLUMNS = (
+    "business_date",
+    "created_at",
+    "id",
+    "type",
+    "status",
+    "reversed_at",
+    "amount_minor",
+)
+
+
+class TransactionType(StrEnum):
+    COLLECTION = auto()
+    TRANSFER = auto()
+
+
+class TransactionStatus(StrEnum):
+    POSTED = auto()
+    FAILED = auto()
+
+
+class Transaction(Base):
+    __tablename__ = "transactions"
+    __table_args__ = (
+        Index("ix_transactions_agent_history", "agent_id", *_HISTORY_INDEX_COLUMNS),
+        Index("ix_transactions_branch_history", "branch_id", *_HISTORY_INDEX_COLUMNS),
+    )
+
+    id: Mapped[PrimaryId]
+    type: Mapped[TransactionType]
+    status: Mapped[TransactionStatus]
+    failure_reason: Mapped[ErrorCode | None]
+    agent_id: Mapped[Key] = mapped_column(ForeignKey("agents.id"))
+    branch_id: Mapped[Key] = mapped_column(ForeignKey("branches.id"))
+    # The customer who paid the cash, or who holds the source account of a transfer.
+    customer_id: Mapped[Key] = mapped_column(ForeignKey("customers.id"))
+    from_account_id: Mapped[Key | None] = mapped_column(ForeignKey("accounts.id"), index=True)
+    to_account_id: Mapped[Key] = mapped_column(ForeignKey("accounts.id"), index=True)
+    amount_minor: Mapped[int]
+    reference: Mapped[str | None]
+    lat: Mapped[float | None] = mapped_column(Double)
+    lng: Mapped[float | None] = mapped_column(Double)
+    # When the agent approved it, clamped to the session's lifetime.
+    created_at: Mapped[datetime]
+    business_date: Mapped[date]
+    # When the server stored it, which is later than `created_at` after an offline period.
+    recorded_at: Mapped[datetime] = mapped_column(index=True)
+    reversed_at: Mapped[datetime | None]
+
+    # The remaining signed fields of a collection, as the device sent them.
+    enrolment_id: Mapped[Key | None] = mapped_column(ForeignKey("device_enrolments.id"))
+    session_id: Mapped[Key | None]
+    signed_at_ms: Mapped[int | None]
+    original_transaction_id: Mapped[Key | None]
+    # Hexadecimal: a collection's signature, or random bytes for a transfer.
+    receipt_secret: Mapped[str]
+
+
+HISTORY_SORT_COLUMNS = (Transaction.business_date, Transaction.created_at, Transaction.id)
+# The transactions that count toward totals and daily limits.
+IS_IN_EFFECT = and_(Transaction.status == TransactionStatus.POSTED, Transaction.reversed_at.is_(None))

@@ -1,0 +1,72 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from fieldteller.auth.dependencies import CurrentAgent
+from fieldteller.clock import get_utc_now
+from fieldteller.context import Context
+from fieldteller.schemas import Id, Page
+from fieldteller.transactions import queries, service, transfers
+from fieldteller.transactions.schemas import (
+    BatchRequest,
+    BatchResponse,
+    DailyTotals,
+    RefusedTransactionBody,
+    Transaction,
+    TransactionListQuery,
+    TransactionRequest,
+    TransactionSummary,
+    TransactionSummaryQuery,
+    TransferCheck,
+    TransferFields,
+)
+
+router = APIRouter(tags=["transactions"])
+
+
+@router.post("/transactions", status_code=201, responses={422: {"model": RefusedTransactionBody}})
+def post_transaction(context: Context, caller: CurrentAgent, request: TransactionRequest) -> Transaction:
+    """Post a collection or transfer. `id` is the idempotency key: a replay returns the stored result."""
+    return service.post_transaction(context, caller, request)
+
+
+@router.post("/transactions/batch")
+def post_batch(context: Context, batch: BatchRequest) -> BatchResponse:
+    """Post queued collections. Each item's signature authorises it, so the route needs no token."""
+    return BatchResponse(items=service.post_batch(context, batch))
+
+
+@router.post("/transfers/check")
+def check_transfer(context: Context, caller: CurrentAgent, fields: TransferFields) -> TransferCheck:
+    """Apply a transfer's rules without posting it."""
+    with context.database.read() as db:
+        accounts = transfers.check_transfer(db, caller, fields, get_utc_now())
+    return TransferCheck(holder_name=accounts.destination_holder_name)
+
+
+@router.get("/transactions")
+def list_transactions(
+    context: Context, caller: CurrentAgent, query: Annotated[TransactionListQuery, Query()]
+) -> Page[Transaction]:
+    with context.database.read() as db:
+        return queries.list_transactions(db, caller, query)
+
+
+@router.get("/transactions/summary")
+def summarise_transactions(
+    context: Context, caller: CurrentAgent, query: Annotated[TransactionSummaryQuery, Query()]
+) -> TransactionSummary:
+    with context.database.read() as db:
+        return queries.summarise_transactions(db, caller, query)
+
+
+@router.get("/transactions/totals")
+def get_daily_totals(context: Context, caller: CurrentAgent) -> DailyTotals:
+    with context.database.read() as db:
+        return queries.get_daily_totals(db, caller.id)
+
+
+@router.get("/transactions/{transaction_id}")
+def get_transaction(context: Context, caller: CurrentAgent, transaction_id: Id) -> Transaction:
+    with context.database.read() as db:
+        return queries.get_visible_transaction(db, caller, transaction_id)
