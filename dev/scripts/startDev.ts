@@ -52,10 +52,11 @@ function createServerCommand(pythonPath: string): ConcurrentlyCommandInput {
 }
 
 function createAppCommand(): ConcurrentlyCommandInput {
-  const target = options.device ? '--dev-client' : 'dev/preview --web';
+  const target = options.device ? '--dev-client' : 'dev/preview --web --localhost';
+  // Headless mode skips the download of React Native DevTools, which a browser does not need.
   const targetEnvironment = options.device
     ? { APP_VARIANT: 'development', REACT_NATIVE_PACKAGER_HOSTNAME: host }
-    : { BROWSER: process.env.BROWSER ?? 'none' };
+    : { BROWSER: process.env.BROWSER ?? 'none', EXPO_UNSTABLE_HEADLESS: '1' };
   return {
     name: 'app',
     prefixColor: 'cyan',

@@ -58,10 +58,10 @@ export class DevServer {
     }
   }
 
-  /** Ends the process and keeps the data, so that `start` can follow. The default simulates a crash. */
-  async stop(signal: NodeJS.Signals = 'SIGKILL'): Promise<void> {
+  /** Kills the process, as a crash would, and keeps the data so that `start` can follow. */
+  async stop(): Promise<void> {
     if (!this.childProcess || !this.isRunning) return;
-    this.childProcess.kill(signal);
+    this.childProcess.kill('SIGKILL');
     await once(this.childProcess, 'exit');
   }
 

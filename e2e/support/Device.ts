@@ -46,7 +46,7 @@ export class Device {
     await this.getField('E-mail').fill(email);
     await this.getField('Password').fill(password);
     const code = await this.server.receiveCode(email, () => this.getButton(/^Sign in$/).click());
-    await this.getField(/code/i).fill(code);
+    await this.getField('6-digit code').fill(code);
     await expect(this.page).toHaveURL(({ pathname }) => ['/', '/pin-setup'].includes(pathname));
   }
 
@@ -54,9 +54,9 @@ export class Device {
   async signInAndEnrol(login: Login): Promise<void> {
     if (!login.pin) throw new Error(`login ${login.email} has no PIN to confirm`);
     await this.signIn(login);
-    await this.getButton(/Confirm.*PIN/).click();
+    await this.getButton(/^Confirm your PIN/).click();
     await this.enterPin(login.pin);
-    await expect(this.getText(/works offline/i)).toBeVisible();
+    await expect(this.getText('Works without a connection')).toBeVisible();
   }
 
   async enterPin(pin: string): Promise<void> {

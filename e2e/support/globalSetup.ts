@@ -1,22 +1,20 @@
+import { execFile } from 'node:child_process';
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
-import { findFreePort, LOOPBACK_HOST } from '@/dev/scripts/network';
-import { PREVIEW_ROOT } from '@/dev/scripts/project';
+import { LOOPBACK_HOST } from '@/dev/scripts/network';
+import { getPythonPath, PREVIEW_ROOT, PROJECT_ROOT } from '@/dev/scripts/project';
 
-import { DevServer } from './DevServer';
 import { exportPreview, servePreview } from './previewServer';
 
 // Expo exports only to a directory inside the project root.
 const RUNS_DIRECTORY = path.join(PREVIEW_ROOT, '.expo');
 
-/** The dev server migrates and seeds an empty data directory before it answers. */
 async function seedDatabase(dataDirectory: string): Promise<void> {
-  await mkdir(dataDirectory);
-  const server = new DevServer(await findFreePort(), dataDirectory);
-  await server.start();
-  await server.stop('SIGTERM');
+  const serverArguments = ['-m', 'dev.server', '--seed-only', '--data-directory', dataDirectory];
+  await promisify(execFile)(getPythonPath(), serverArguments, { cwd: PROJECT_ROOT });
   process.env.E2E_SEED_DIRECTORY = dataDirectory;
 }
 
