@@ -43,7 +43,8 @@ async function assertPortIsFree(optionName: 'api-port' | 'app-port', portHost?: 
 }
 
 function createServerCommand(pythonPath: string): ConcurrentlyCommandInput {
-  const serverOptions = `--host ${host} --port ${options['api-port']} --data-directory "${options['data-directory']}"`;
+  // concurrently strips the outer quotes from a command that both starts and ends with one.
+  const serverOptions = `--data-directory "${options['data-directory']}" --host ${host} --port ${options['api-port']}`;
   return {
     name: 'server',
     prefixColor: 'green',
@@ -72,9 +73,10 @@ async function waitUntilResponding(url: string): Promise<void> {
 
 function printSummary(): void {
   const emailWidth = Math.max(...logins.map(({ email }) => email.length));
+  const passwordWidth = Math.max(...logins.map(({ password }) => password.length));
   const loginLines = logins.map(
     ({ role, email, password, pin }) =>
-      `  ${role.padEnd(13)} ${email.padEnd(emailWidth)}  ${password}  ${pin ? `PIN ${pin}` : 'no PIN'}`,
+      `  ${role.padEnd(13)} ${email.padEnd(emailWidth)}  ${password.padEnd(passwordWidth)}  ${pin ? `PIN ${pin}` : 'no PIN'}`,
   );
   console.log(`
 FieldTeller is running. Ctrl-C stops it.
