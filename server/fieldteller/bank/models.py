@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from sqlalchemy import ForeignKey, LargeBinary
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -24,6 +26,10 @@ class Bank(Base):
     daily_transfer_limit_minor: Mapped[int]
     # A decimal string, because SQLite would store a numeric column as a float.
     annual_rate_pct: Mapped[str]
+    app_install_url: Mapped[str | None]
+    # Null until an administrator has saved these settings, which completes a step of the checklist.
+    region_saved_at: Mapped[datetime | None]
+    limits_saved_at: Mapped[datetime | None]
 
 
 class Branch(Base):

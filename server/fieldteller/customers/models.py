@@ -30,6 +30,7 @@ class Customer(Base):
         UniqueConstraint("id_number", "id_type"),
         Index(None, "branch_id", "created_at"),
         Index(None, "branch_id", "phone_key"),
+        Index(None, "created_at", "id"),
     )
 
     id: Mapped[PrimaryId]

@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from enum import StrEnum, auto
 
-from sqlalchemy import Double, ForeignKey, Index, and_
+from sqlalchemy import Double, ForeignKey, Index, and_, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from fieldteller.columns import Base, Key, PrimaryId
@@ -17,6 +17,7 @@ _HISTORY_INDEX_COLUMNS = (
     "reversed_at",
     "amount_minor",
 )
+_IS_REVERSED = text("reversed_at IS NOT NULL")
 
 
 class TransactionType(StrEnum):
@@ -34,6 +35,8 @@ class Transaction(Base):
     __table_args__ = (
         Index("ix_transactions_agent_history", "agent_id", *_HISTORY_INDEX_COLUMNS),
         Index("ix_transactions_branch_history", "branch_id", *_HISTORY_INDEX_COLUMNS),
+        Index("ix_transactions_bank_history", *_HISTORY_INDEX_COLUMNS),
+        Index(None, "reversed_at", "id", sqlite_where=_IS_REVERSED, postgresql_where=_IS_REVERSED),
     )
 
     id: Mapped[PrimaryId]

@@ -12,6 +12,18 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "administrators",
+        sa.Column("id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("last_signed_in_at", sa.DateTime(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_administrators")),
+        sa.UniqueConstraint("email", name=op.f("uq_administrators_email")),
+    )
+    op.create_table(
         "audit_events",
         sa.Column("id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
         sa.Column("created_at", sa.DateTime(), nullable=False),
@@ -23,6 +35,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_events")),
     )
     with op.batch_alter_table("audit_events", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_audit_events_action_created_at"), ["action", "created_at"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_audit_events_actor_id_created_at"), ["actor_id", "created_at"], unique=False
+        )
         batch_op.create_index(batch_op.f("ix_audit_events_created_at"), ["created_at"], unique=False)
 
     op.create_table(
@@ -39,6 +57,9 @@ def upgrade() -> None:
         sa.Column("daily_collection_limit_minor", sa.BigInteger(), nullable=False),
         sa.Column("daily_transfer_limit_minor", sa.BigInteger(), nullable=False),
         sa.Column("annual_rate_pct", sa.Text(), nullable=False),
+        sa.Column("app_install_url", sa.Text(), nullable=True),
+        sa.Column("region_saved_at", sa.DateTime(), nullable=True),
+        sa.Column("limits_saved_at", sa.DateTime(), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_bank")),
     )
     op.create_table(
@@ -58,6 +79,19 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_branches")),
         sa.UniqueConstraint("name", name=op.f("uq_branches_name")),
+    )
+    op.create_table(
+        "invitations",
+        sa.Column("user_id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),
+        sa.Column(
+            "audience",
+            sa.Enum("app", "back_office", name="audience", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("token_hash", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_invitations")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_invitations_token_hash")),
     )
     op.create_table(
         "ledger_accounts",
@@ -81,6 +115,19 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_accounts")),
     )
+    op.create_table(
+        "outbox_mail",
+        sa.Column("id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_mail")),
+    )
+    with op.batch_alter_table("outbox_mail", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_outbox_mail_next_attempt_at"), ["next_attempt_at"], unique=False)
+
     op.create_table(
         "rate_limit_attempts",
         sa.Column("id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
@@ -107,6 +154,26 @@ def upgrade() -> None:
         sa.Column("expires_at", sa.DateTime(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_challenges")),
     )
+    op.create_table(
+        "administrator_sessions",
+        sa.Column("token_hash", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),
+        sa.Column(
+            "administrator_id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False
+        ),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("last_active_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["administrator_id"],
+            ["administrators.id"],
+            name=op.f("fk_administrator_sessions_administrator_id"),
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_administrator_sessions")),
+    )
+    with op.batch_alter_table("administrator_sessions", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_administrator_sessions_administrator_id"), ["administrator_id"], unique=False
+        )
+
     op.create_table(
         "agents",
         sa.Column("id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),
@@ -235,6 +302,7 @@ def upgrade() -> None:
         batch_op.create_index(
             batch_op.f("ix_customers_branch_id_phone_key"), ["branch_id", "phone_key"], unique=False
         )
+        batch_op.create_index(batch_op.f("ix_customers_created_at_id"), ["created_at", "id"], unique=False)
         batch_op.create_index(batch_op.f("ix_customers_phone_key"), ["phone_key"], unique=False)
 
     op.create_table(
@@ -418,6 +486,11 @@ def upgrade() -> None:
             unique=False,
         )
         batch_op.create_index(
+            "ix_transactions_bank_history",
+            ["business_date", "created_at", "id", "type", "status", "reversed_at", "amount_minor"],
+            unique=False,
+        )
+        batch_op.create_index(
             "ix_transactions_branch_history",
             [
                 "branch_id",
@@ -435,4 +508,11 @@ def upgrade() -> None:
             batch_op.f("ix_transactions_from_account_id"), ["from_account_id"], unique=False
         )
         batch_op.create_index(batch_op.f("ix_transactions_recorded_at"), ["recorded_at"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_transactions_reversed_at_id"),
+            ["reversed_at", "id"],
+            unique=False,
+            sqlite_where=sa.text("reversed_at IS NOT NULL"),
+            postgresql_where=sa.text("reversed_at IS NOT NULL"),
+        )
         batch_op.create_index(batch_op.f("ix_transactions_to_account_id"), ["to_account_id"], unique=False)
