@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { CustomerResults } from '@/components/customers/CustomerResults';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { SearchField } from '@/components/ui/SearchField';
+import { useCustomerSearch } from '@/hooks/customers/useCustomerSearch';
+import { useBrandColors } from '@/hooks/useBrandColors';
+import type { CustomerSummary } from '@/lib/api/types';
+
+export interface CustomerPickerProps {
+  onSelect(customer: CustomerSummary): void;
+  /** Adds the "New customer" row. */
+  onNewCustomer?(): void;
+  autoFocus?: boolean;
+}
+
+/** A search field above the recent or matching customers, for the body of a scrolling screen or sheet. */
+export function CustomerPicker({ onSelect, onNewCustomer, autoFocus }: CustomerPickerProps) {
+  const [query, setQuery] = useState('');
+  const search = useCustomerSearch(query);
+  const brandColors = useBrandColors();
+  const hasQuery = query.trim() !== '';
+
+  function selectCustomer(customer: CustomerSummary): void {
+    Keyboard.dismiss();
+    onSelect(customer);
+  }
+
+  const newCustomerRow = onNewCustomer ? (
+    <ListGroup>
+      <ListRow
+        title="New customer"
+        titleColor={brandColors.color}
+        leading={<IconTile icon="person-add" size={44} />}
+        onPress={onNewCustomer}
+      />
+    </ListGroup>
+  ) : null;
+
+  return (
+    <>
+      <SearchField
+        label="Name, phone or ID number"
+        value={query}
+        onChangeText={setQuery}
+        isLoading={hasQuery && search.isSearching}
+        autoFocus={autoFocus}
+      />
+      {hasQuery ? null : newCustomerRow}
+      <CustomerResults search={search} hasQuery={hasQuery} onSelect={selectCustomer} />
+      {hasQuery ? newCustomerRow : null}
+    </>
+  );
+}
