@@ -37,26 +37,30 @@ export function createQueueService({ store, api, transport, connectivity, onStor
     backoffTimers.clear();
   }
 
-  function scheduleRetry(id: string, delayMs: number): void {
-    const timer = setTimeout(() => {
-      backoffTimers.delete(id);
-      void sendDueItems();
-    }, delayMs);
-    backoffTimers.set(id, timer);
+  /** Items with the same count of attempts share one timer, and so stay in one batch. */
+  function scheduleRetries(items: QueueItem[]): void {
+    for (const attempts of new Set(items.map((item) => item.attempts))) {
+      const ids = items.filter((item) => item.attempts === attempts).map((item) => item.id);
+      const timer = setTimeout(
+        () => {
+          ids.forEach((id) => backoffTimers.delete(id));
+          void sendDueItems();
+        },
+        getRetryDelayMs(attempts, Math.random()),
+      );
+      ids.forEach((id) => backoffTimers.set(id, timer));
+    }
   }
 
-  /** A failure uses no attempt when the device has gone offline, or when only the session has ended. */
-  function recordFailures(errorsById: Map<string, SyncError>): Promise<void> {
-    // One jitter for the whole response keeps its items in one batch on the retry.
-    const jitter = Math.random();
-    return store.updateRetryStates((item) => {
-      const lastError = errorsById.get(item.id);
-      if (!lastError || lastError.kind === 'signedOut' || !canSend()) return null;
-      const retryState = { attempts: item.attempts + 1, lastError };
-      if (!hasStoppedRetrying(retryState))
-        scheduleRetry(item.id, getRetryDelayMs(retryState.attempts, jitter));
-      return retryState;
+  /** A failure uses no attempt when the device has gone offline. */
+  async function recordFailures(errorsById: Map<string, SyncError>): Promise<void> {
+    if (!canSend()) return;
+    const written = store.updateRetryStates(({ id, attempts }) => {
+      const lastError = errorsById.get(id);
+      return lastError ? { attempts: attempts + 1, lastError } : null;
     });
+    scheduleRetries(store.getItems().filter((item) => errorsById.has(item.id) && !hasStoppedRetrying(item)));
+    await written;
   }
 
   async function sendItems(items: QueueItem[], send: () => Promise<SendResult[]>): Promise<void> {
@@ -67,7 +71,7 @@ export function createQueueService({ store, api, transport, connectivity, onStor
       const errorsById = new Map<string, SyncError>();
       for (const result of await send()) {
         if ('stored' in result) stored.push(result.stored);
-        else errorsById.set(result.item.id, result.error);
+        else if (result.error.kind !== 'signedOut') errorsById.set(result.item.id, result.error);
       }
       if (stored.length > 0) await onStored(stored);
       await Promise.all([store.remove(stored.map(({ id }) => id)), recordFailures(errorsById)]);
@@ -110,7 +114,7 @@ export function createQueueService({ store, api, transport, connectivity, onStor
     async sendNewItem(item: QueueItem): Promise<void> {
       if (!canSend() || inFlightIds.has(item.id)) return;
       await sendItems([item], async () => [await sendItem(api, item)]);
-      // Takes the item over in a batch if the session ended during its request.
+      // If the session ended during the request, the item is still due, and a batch needs no token.
       void sendDueItems();
     },
 
