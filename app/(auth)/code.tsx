@@ -7,14 +7,17 @@ import { Button } from '@/components/ui/Button';
 import { ResultHeader } from '@/components/ui/ResultHeader';
 import { Screen } from '@/components/ui/Screen';
 import { useVerifyCode } from '@/hooks/session/useSignIn';
+import { useGoBack } from '@/hooks/useGoBack';
 import { getErrorMessage } from '@/lib/api/errorMessages';
-import { isConnectionError } from '@/lib/api/errors';
+import { hasErrorCode, isConnectionError } from '@/lib/api/errors';
 import { CODE_LENGTH } from '@/lib/session/forms';
 
 export default function CodeScreen() {
   const { challengeId, email } = useLocalSearchParams<{ challengeId?: string; email?: string }>();
   const verifyCode = useVerifyCode();
+  const goBack = useGoBack();
   const [code, setCode] = useState('');
+  const isExpired = hasErrorCode(verifyCode.error, 'code_expired');
 
   if (!challengeId) return <Redirect href="/sign-in" />;
 
@@ -36,12 +39,16 @@ export default function CodeScreen() {
     <Screen
       title="Sign in"
       footer={
-        <Button
-          label="Continue"
-          isLoading={verifyCode.isPending}
-          disabledReason={code.length < CODE_LENGTH ? `Enter all ${CODE_LENGTH} digits to continue.` : null}
-          onPress={() => submitCode(code)}
-        />
+        isExpired ? (
+          <Button label="Sign in again" onPress={goBack} />
+        ) : (
+          <Button
+            label="Continue"
+            isLoading={verifyCode.isPending}
+            disabledReason={code.length < CODE_LENGTH ? `Enter all ${CODE_LENGTH} digits to continue.` : null}
+            onPress={() => submitCode(code)}
+          />
+        )
       }
     >
       <ResultHeader
@@ -56,7 +63,7 @@ export default function CodeScreen() {
         onChange={changeCode}
         error={verifyCode.error ? getErrorMessage(verifyCode.error) : undefined}
       />
-      <ResendCode challengeId={challengeId} />
+      {isExpired ? null : <ResendCode challengeId={challengeId} />}
     </Screen>
   );
 }

@@ -16,9 +16,9 @@ interface AmountDisplayProps {
 }
 
 // Upper bounds of Outfit Bold's advance widths, in em.
-const DIGIT_WIDTH_EM = 0.62;
+const DIGIT_WIDTH_EM = 0.6;
 const SEPARATOR_WIDTH_EM = 0.32;
-const LETTER_WIDTH_EM = 0.74;
+const LETTER_WIDTH_EM = 0.86;
 const MAX_FONT_SCALE = 1.4;
 
 function estimateWidthEm(text: string): number {

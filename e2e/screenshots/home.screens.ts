@@ -1,0 +1,41 @@
+import { expect } from '@playwright/test';
+
+import { test } from '../support/fixtures';
+import { AGENT, SUPERVISOR } from '../support/logins';
+
+test("a supervisor's Home and menu", async ({ device, captureScreen }) => {
+  await device.signInAndEnrol(SUPERVISOR);
+  await captureScreen('home-supervisor');
+
+  await device.getButton('Open menu').click();
+  await captureScreen('menu');
+});
+
+test("an agent's Home on a new phone, then offline", async ({ device, captureScreen }) => {
+  await device.signIn(AGENT);
+  await expect(device.getText(/of daily limit/)).toBeVisible();
+  await captureScreen('home-new-phone');
+
+  await device.getButton(/Confirm your PIN/).click();
+  await captureScreen('confirm-pin');
+
+  await device.enterPin(AGENT.pin!);
+  await expect(device.getText('Works without a connection')).toBeVisible();
+  await captureScreen('home');
+
+  await device.setAirplaneMode(true);
+  await expect(device.getText(/You are offline/)).toBeVisible();
+  await captureScreen('home-offline');
+});
+
+test('Home while loading and after a failed load', async ({ device, server, captureScreen }) => {
+  await server.setFaults({ mode: 'delay', delayMs: 14_000, pathPrefix: '/transactions' });
+  await device.signIn(AGENT);
+  await expect(device.getText('Cash collected today')).toBeVisible();
+  await captureScreen('home-loading');
+
+  await server.setFaults({ mode: 'refuse', pathPrefix: '/transactions' });
+  await device.launchApp();
+  await expect(device.getButton('Retry today’s total')).toBeVisible({ timeout: 15_000 });
+  await captureScreen('home-error');
+});
