@@ -4,6 +4,7 @@ from apscheduler.schedulers.background import BackgroundScheduler
 
 from fieldteller.auth.challenges import delete_expired_challenges
 from fieldteller.context import AppContext
+from fieldteller.mail.outbox import send_pending_mail
 from fieldteller.pin.proofs import delete_expired_pin_proofs
 from fieldteller.rate_limits.service import delete_expired_attempts
 
@@ -18,4 +19,5 @@ def delete_expired_records(context: AppContext) -> None:
 def create_scheduler(context: AppContext) -> BackgroundScheduler:
     scheduler = BackgroundScheduler(timezone="UTC")
     scheduler.add_job(delete_expired_records, "interval", minutes=5, args=[context])
+    scheduler.add_job(send_pending_mail, "interval", seconds=2, args=[context])
     return scheduler
