@@ -55,7 +55,7 @@ export default function CodeScreen() {
         icon="mail"
         tone="brand"
         title="Check your e-mail"
-        subtitle={`We sent a code to ${email ?? 'you'}. It works for 5 minutes.`}
+        subtitle={`Enter the code we sent to\n${email ?? 'your e-mail address'}`}
         emphasis={email}
       />
       <CodeField

@@ -8,10 +8,13 @@ import { AppVersion } from '@/components/settings/AppVersion';
 import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/theme';
 
+/** Keeps the Sign in button above the keyboard from either field. */
+const FORM_HEIGHT_BELOW_EMAIL = 200;
+
 export default function SignInScreen() {
   const router = useRouter();
   return (
-    <Screen>
+    <Screen keyboardMargin={FORM_HEIGHT_BELOW_EMAIL}>
       <View style={styles.body}>
         <BankIdentity />
         <WaitingCollectionsNotice />

@@ -14,7 +14,7 @@ interface CodeFieldProps {
 /** One input over a box per digit, so that paste and one-time-code autofill work. */
 export function CodeField({ value, onChange, error }: CodeFieldProps) {
   return (
-    <Field error={error}>
+    <Field hint="The code works for 5 minutes." error={error}>
       <View>
         <View aria-hidden style={styles.boxes}>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (

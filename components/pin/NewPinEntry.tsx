@@ -28,7 +28,7 @@ export function NewPinEntry({ chosenPin, currentPin, onChoose, onConfirm }: NewP
         key="choose"
         icon="keypad"
         title={currentPin ? 'Choose a new PIN' : 'Choose a PIN'}
-        subtitle={`These ${PIN_LENGTH} digits approve every payment. Keep them to yourself.`}
+        subtitle={`These ${PIN_LENGTH} digits approve every payment.\nKeep them to yourself.`}
         onComplete={choosePin}
       />
     );
@@ -38,7 +38,7 @@ export function NewPinEntry({ chosenPin, currentPin, onChoose, onConfirm }: NewP
       key="repeat"
       icon="keypad"
       title="Repeat your PIN"
-      subtitle={`Enter the same ${PIN_LENGTH} digits once more, to be sure of them.`}
+      subtitle={`Enter the same ${PIN_LENGTH} digits once more.`}
       onComplete={confirmPin}
     />
   );

@@ -13,7 +13,7 @@ interface ChangeResultScreenProps {
 export function ChangeResultScreen({ title, subtitle, onDone }: ChangeResultScreenProps) {
   return (
     <Screen contentStyle={styles.content} footer={<Button label="Done" onPress={onDone} />}>
-      <ResultHeader icon="checkmark" title={title} subtitle={subtitle} />
+      <ResultHeader icon="checkmark-circle" title={title} subtitle={subtitle} />
     </Screen>
   );
 }

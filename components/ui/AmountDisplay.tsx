@@ -40,10 +40,10 @@ export function AmountDisplay({
 }: AmountDisplayProps) {
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
-  const prefix = currency && currency + NO_BREAK_SPACE;
   const currencyScale = size === 'large' ? 1 : 0.48;
   const preferredFontSize = amountFontSizes[size] * Math.min(fontScale, MAX_FONT_SCALE);
-  const widthEm = estimateWidthEm(prefix) * currencyScale + estimateWidthEm(digits + padding);
+  const widthEm =
+    estimateWidthEm(currency) * currencyScale + estimateWidthEm(NO_BREAK_SPACE + digits + padding);
   const fontSize = width > 0 ? Math.min(preferredFontSize, Math.floor(width / widthEm)) : preferredFontSize;
   const prefixColor = currencyColor ?? (size === 'large' ? color : colors.secondary);
 
@@ -55,7 +55,8 @@ export function AmountDisplay({
         numberOfLines={1}
         style={[styles.amount, { color, fontSize, textAlign: align }]}
       >
-        <NativeText style={{ color: prefixColor, fontSize: fontSize * currencyScale }}>{prefix}</NativeText>
+        <NativeText style={{ color: prefixColor, fontSize: fontSize * currencyScale }}>{currency}</NativeText>
+        {currency && NO_BREAK_SPACE}
         {digits}
         {padding ? <NativeText style={styles.padding}>{padding}</NativeText> : null}
       </NativeText>

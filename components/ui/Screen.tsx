@@ -21,6 +21,8 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
   /** Enables pull to refresh; the indicator shows until the promise settles. */
   onRefresh?(): Promise<unknown>;
   contentStyle?: StyleProp<ViewStyle>;
+  /** The height below the caret to keep above the keyboard. */
+  keyboardMargin?: number;
 }
 
 /** Room for the rest of the focused field and its error message, below the caret. */
@@ -34,6 +36,7 @@ export function Screen({
   isScrollable = true,
   onRefresh,
   contentStyle,
+  keyboardMargin = FOCUSED_FIELD_MARGIN,
   ...headerProps
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
@@ -68,7 +71,7 @@ export function Screen({
         <KeyboardAwareScrollView
           // A new step starts at the top.
           key={step?.label}
-          bottomOffset={(footer ? footerHeight - keyboardOverlap : 0) + FOCUSED_FIELD_MARGIN}
+          bottomOffset={(footer ? footerHeight - keyboardOverlap : 0) + keyboardMargin}
           keyboardShouldPersistTaps="handled"
           refreshControl={
             onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refreshContent} />

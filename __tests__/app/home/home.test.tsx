@@ -5,10 +5,12 @@ import {
   createCustomer,
   createProfile,
   createTotals,
+  createTransaction,
 } from '@/__tests__/support/factories';
 import { neverRespond, respondWithError } from '@/__tests__/support/httpStub';
 import { pressButton } from '@/__tests__/support/interactions';
 import { advanceApp, renderApp } from '@/__tests__/support/renderApp';
+import { advanceTime } from '@/__tests__/support/testDevice';
 
 const SUPERVISOR = createProfile({ role: 'supervisor' });
 const RETRY_DURATION_MS = 10_000;
@@ -69,6 +71,36 @@ describe('Collect cash tile', () => {
       expect(screen.getByText(row.expectedText)).toBeOnTheScreen();
     },
   );
+});
+
+describe('Latest', () => {
+  it('lists a queued collection above the stored ones', async () => {
+    const stored = createTransaction({ customerName: 'Peter Otieno', createdAt: '2020-01-06T09:00:00Z' });
+    await renderApp({
+      stubs: {
+        'GET /transactions': { items: [stored], nextCursor: null },
+        'POST /transactions': neverRespond,
+      },
+      prepare: ({ services }) =>
+        Promise.all([services.collections.submit(createCollectionInput()), advanceTime(3_000)]),
+    });
+    const labels = screen.getAllByLabelText(/Collection ·/).map(({ props }) => props.accessibilityLabel);
+    expect(labels).toEqual([
+      expect.stringContaining('Pending sync'),
+      expect.stringContaining('Peter Otieno'),
+    ]);
+  });
+
+  it('says what to do when there are no transactions', async () => {
+    await renderApp();
+    expect(screen.getByText(/Start with Collect cash/)).toBeOnTheScreen();
+  });
+
+  it('shows a failed load as an error instead of an empty list', async () => {
+    await renderApp({ stubs: { 'GET /transactions': respondWithError(503, 'service_unavailable') } });
+    await advanceApp(RETRY_DURATION_MS);
+    expect(screen.getByText('Your latest activity could not be loaded')).toBeOnTheScreen();
+  });
 });
 
 describe('navigation', () => {

@@ -5,6 +5,7 @@ import { DrawerActions } from 'expo-router/react-navigation';
 import { ActionTiles } from '@/components/home/ActionTiles';
 import { CollectCashTile } from '@/components/home/CollectCashTile';
 import { HomeBanners } from '@/components/home/HomeBanners';
+import { LatestTransactions } from '@/components/home/LatestTransactions';
 import { TodayCard } from '@/components/home/TodayCard';
 import { BankLogo } from '@/components/ui/BankLogo';
 import { IconButton } from '@/components/ui/IconButton';
@@ -36,6 +37,7 @@ export default function HomeScreen() {
       <HomeBanners />
       <CollectCashTile />
       <ActionTiles approvalCount={0} />
+      <LatestTransactions />
     </Screen>
   );
 }
