@@ -43,6 +43,16 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   daily_limit_exceeded: 'This is above the daily limit.',
 
   duplicate_customer: 'A customer with this ID already exists.',
+  duplicate_merchant: 'A merchant with this registration number already exists.',
+  customer_not_correctable: 'Only the back office can change this customer’s details now.',
+  already_corrected: 'This was already corrected. Find it in My submissions.',
+  invalid_image: 'That file isn’t a JPEG or PNG photo.',
+  image_too_large: 'That photo is too large. The limit is 10 MB and 40 megapixels.',
+
+  already_decided: 'This has already been decided.',
+  own_submission: 'This is your own submission, so another supervisor has to decide it.',
+  approval_limit_exceeded: 'This is above your approval limit.',
+  merchant_not_approved: 'The merchant has to be approved before its loan.',
 };
 
 const REQUEST_ERROR_MESSAGES: Record<RequestErrorKind, string> = {

@@ -9,7 +9,9 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from fieldteller.account_openings.routes import router as account_openings_router
 from fieldteller.agents.routes import router as agents_router
+from fieldteller.approvals.routes import router as approvals_router
 from fieldteller.auth.dependencies import MAX_CONCURRENT_SIGN_IN_COUNT
 from fieldteller.auth.routes import router as auth_router
 from fieldteller.bank.routes import router as bank_router
@@ -20,10 +22,13 @@ from fieldteller.error_handlers import register_error_handlers
 from fieldteller.errors import ErrorBody
 from fieldteller.health.routes import router as health_router
 from fieldteller.jobs import create_scheduler
+from fieldteller.loans.routes import router as loans_router
 from fieldteller.mail.mailer import Mailer
+from fieldteller.merchants.routes import router as merchants_router
 from fieldteller.pin.routes import router as pin_router
 from fieldteller.settings import Settings
 from fieldteller.transactions.routes import router as transactions_router
+from fieldteller.uploads.routes import router as uploads_router
 
 MAX_BODY_BYTE_COUNT = 1024 * 1024
 
@@ -34,6 +39,11 @@ ROUTERS = [
     bank_router,
     agents_router,
     customers_router,
+    uploads_router,
+    account_openings_router,
+    merchants_router,
+    loans_router,
+    approvals_router,
     health_router,
 ]
 

@@ -42,6 +42,16 @@ class ErrorCode(StrEnum):
     DAILY_LIMIT_EXCEEDED = auto()
     # Customers and submissions
     DUPLICATE_CUSTOMER = auto()
+    DUPLICATE_MERCHANT = auto()
+    CUSTOMER_NOT_CORRECTABLE = auto()
+    ALREADY_CORRECTED = auto()
+    INVALID_IMAGE = auto()
+    IMAGE_TOO_LARGE = auto()
+    # Decisions
+    ALREADY_DECIDED = auto()
+    OWN_SUBMISSION = auto()
+    APPROVAL_LIMIT_EXCEEDED = auto()
+    MERCHANT_NOT_APPROVED = auto()
 
 
 DEFAULT_STATUS_CODE = 422
@@ -56,11 +66,18 @@ STATUS_CODES = {
     ErrorCode.PIN_LOCKED: 403,
     ErrorCode.INVALID_PIN_PROOF: 403,
     ErrorCode.INVALID_SIGNATURE: 403,
+    ErrorCode.OWN_SUBMISSION: 403,
+    ErrorCode.APPROVAL_LIMIT_EXCEEDED: 403,
     ErrorCode.NOT_FOUND: 404,
     ErrorCode.ID_CONFLICT: 409,
     ErrorCode.PIN_NOT_SET: 409,
     ErrorCode.DUPLICATE_CUSTOMER: 409,
+    ErrorCode.DUPLICATE_MERCHANT: 409,
+    ErrorCode.ALREADY_CORRECTED: 409,
+    ErrorCode.ALREADY_DECIDED: 409,
     ErrorCode.PAYLOAD_TOO_LARGE: 413,
+    ErrorCode.IMAGE_TOO_LARGE: 413,
+    ErrorCode.INVALID_IMAGE: 415,
     ErrorCode.RATE_LIMITED: 429,
     ErrorCode.CODE_NOT_SENT: 503,
     ErrorCode.SERVICE_UNAVAILABLE: 503,

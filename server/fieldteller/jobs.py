@@ -7,6 +7,7 @@ from fieldteller.context import AppContext
 from fieldteller.mail.outbox import send_pending_mail
 from fieldteller.pin.proofs import delete_expired_pin_proofs
 from fieldteller.rate_limits.service import delete_expired_attempts
+from fieldteller.uploads.service import delete_unreferenced_uploads
 
 
 def delete_expired_records(context: AppContext) -> None:
@@ -20,4 +21,5 @@ def create_scheduler(context: AppContext) -> BackgroundScheduler:
     scheduler = BackgroundScheduler(timezone="UTC")
     scheduler.add_job(delete_expired_records, "interval", minutes=5, args=[context])
     scheduler.add_job(send_pending_mail, "interval", seconds=2, args=[context])
+    scheduler.add_job(delete_unreferenced_uploads, "interval", minutes=30, args=[context])
     return scheduler

@@ -318,6 +318,64 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_device_enrolments_agent_id"), ["agent_id"], unique=False)
 
     op.create_table(
+        "submissions",
+        sa.Column("id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "loan", "account_opening", "merchant", name="submissionkind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "submitted", "approved", "rejected", name="submissionstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("agent_id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),
+        sa.Column(
+            "requester_id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False
+        ),
+        sa.Column("branch_id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),
+        sa.Column(
+            "correction_of", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=True
+        ),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column("decision_hash", sa.Text(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("decided_by", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=True),
+        sa.Column("decided_at", sa.DateTime(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["agent_id"], ["agents.id"], name=op.f("fk_submissions_agent_id")),
+        sa.ForeignKeyConstraint(["branch_id"], ["branches.id"], name=op.f("fk_submissions_branch_id")),
+        sa.ForeignKeyConstraint(
+            ["correction_of"], ["submissions.id"], name=op.f("fk_submissions_correction_of")
+        ),
+        sa.ForeignKeyConstraint(["decided_by"], ["agents.id"], name=op.f("fk_submissions_decided_by")),
+        sa.ForeignKeyConstraint(["requester_id"], ["agents.id"], name=op.f("fk_submissions_requester_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_submissions")),
+        sa.UniqueConstraint("correction_of", name=op.f("uq_submissions_correction_of")),
+    )
+    with op.batch_alter_table("submissions", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_submissions_agent_id_created_at_id"),
+            ["agent_id", "created_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_submissions_branch_id_decided_at_id"),
+            ["branch_id", "decided_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_submissions_branch_id_status_created_at_id"),
+            ["branch_id", "status", "created_at", "id"],
+            unique=False,
+        )
+
+    op.create_table(
         "accounts",
         sa.Column("id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),
         sa.Column(
@@ -374,6 +432,130 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_pin_proofs")),
     )
     op.create_table(
+        "uploads",
+        sa.Column("id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),
+        sa.Column("agent_id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("content_hash", sa.Text(), nullable=False),
+        sa.Column("is_referenced", sa.Boolean(), nullable=False),
+        sa.Column("customer_id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["agent_id"], ["agents.id"], name=op.f("fk_uploads_agent_id")),
+        sa.ForeignKeyConstraint(["customer_id"], ["customers.id"], name=op.f("fk_uploads_customer_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_uploads")),
+    )
+    with op.batch_alter_table("uploads", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_uploads_is_referenced_created_at"), ["is_referenced", "created_at"], unique=False
+        )
+
+    op.create_table(
+        "account_openings",
+        sa.Column("id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),
+        sa.Column(
+            "customer_id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False
+        ),
+        sa.Column(
+            "product",
+            sa.Enum("savings", "current", "business", name="product", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("id_front_url", sa.Text(), nullable=False),
+        sa.Column("id_back_url", sa.Text(), nullable=False),
+        sa.Column("photo_url", sa.Text(), nullable=True),
+        sa.Column(
+            "account_number", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_number"], ["accounts.account_number"], name=op.f("fk_account_openings_account_number")
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_account_openings_customer_id")
+        ),
+        sa.ForeignKeyConstraint(["id"], ["submissions.id"], name=op.f("fk_account_openings_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_account_openings")),
+    )
+    with op.batch_alter_table("account_openings", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_account_openings_customer_id"), ["customer_id"], unique=False)
+
+    op.create_table(
+        "merchants",
+        sa.Column("id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),
+        sa.Column("branch_id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),
+        sa.Column("business_name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_name", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False
+        ),
+        sa.Column("registration_no", sa.Text(), nullable=False),
+        sa.Column(
+            "reserved_registration_no",
+            sa.Text().with_variant(sa.Text(collation="C"), "postgresql"),
+            nullable=True,
+        ),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "grocery",
+                "restaurant",
+                "clothing",
+                "electronics",
+                "hardware",
+                "pharmacy",
+                "agriculture",
+                "transport",
+                "beauty",
+                "services",
+                "other",
+                name="merchantcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "owner_customer_id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False
+        ),
+        sa.Column(
+            "settlement_account", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False
+        ),
+        sa.Column("shop_photo_url", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("accuracy_metres", sa.Double(), nullable=True),
+        sa.ForeignKeyConstraint(["branch_id"], ["branches.id"], name=op.f("fk_merchants_branch_id")),
+        sa.ForeignKeyConstraint(["id"], ["submissions.id"], name=op.f("fk_merchants_id")),
+        sa.ForeignKeyConstraint(
+            ["owner_customer_id"], ["customers.id"], name=op.f("fk_merchants_owner_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["settlement_account"], ["accounts.account_number"], name=op.f("fk_merchants_settlement_account")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_merchants")),
+        sa.UniqueConstraint("reserved_registration_no", name=op.f("uq_merchants_reserved_registration_no")),
+    )
+    with op.batch_alter_table("merchants", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_merchants_branch_id_search_name_id"),
+            ["branch_id", "search_name", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_merchants_owner_customer_id"), ["owner_customer_id"], unique=False
+        )
+
+    op.create_table(
+        "submission_uploads",
+        sa.Column("upload_id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),
+        sa.Column(
+            "submission_id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["submission_id"], ["submissions.id"], name=op.f("fk_submission_uploads_submission_id")
+        ),
+        sa.ForeignKeyConstraint(["upload_id"], ["uploads.id"], name=op.f("fk_submission_uploads_upload_id")),
+        sa.PrimaryKeyConstraint("upload_id", "submission_id", name=op.f("pk_submission_uploads")),
+    )
+    op.create_table(
         "transactions",
         sa.Column("id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),
         sa.Column(
@@ -420,6 +602,15 @@ def upgrade() -> None:
                 "transaction_limit_exceeded",
                 "daily_limit_exceeded",
                 "duplicate_customer",
+                "duplicate_merchant",
+                "customer_not_correctable",
+                "already_corrected",
+                "invalid_image",
+                "image_too_large",
+                "already_decided",
+                "own_submission",
+                "approval_limit_exceeded",
+                "merchant_not_approved",
                 name="errorcode",
                 native_enum=False,
                 length=40,
@@ -516,3 +707,25 @@ def upgrade() -> None:
             postgresql_where=sa.text("reversed_at IS NOT NULL"),
         )
         batch_op.create_index(batch_op.f("ix_transactions_to_account_id"), ["to_account_id"], unique=False)
+
+    op.create_table(
+        "loan_applications",
+        sa.Column("id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),
+        sa.Column(
+            "merchant_id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False
+        ),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("term_months", sa.BigInteger(), nullable=False),
+        sa.Column("annual_rate_pct", sa.Text(), nullable=False),
+        sa.Column("instalment_minor", sa.BigInteger(), nullable=False),
+        sa.Column("purpose", sa.Text(), nullable=False),
+        sa.Column("monthly_revenue_minor", sa.BigInteger(), nullable=False),
+        sa.Column("document_urls", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(["id"], ["submissions.id"], name=op.f("fk_loan_applications_id")),
+        sa.ForeignKeyConstraint(
+            ["merchant_id"], ["merchants.id"], name=op.f("fk_loan_applications_merchant_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_loan_applications")),
+    )
+    with op.batch_alter_table("loan_applications", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_loan_applications_merchant_id"), ["merchant_id"], unique=False)

@@ -1,0 +1,123 @@
+"""Account openings: submitting, correcting and approving them."""
+
+from collections.abc import Sequence
+from typing import Any
+
+from sqlalchemy import Select, exists, select
+from sqlalchemy.orm import Session
+
+from fieldteller.account_openings.models import AccountOpening
+from fieldteller.account_openings.schemas import AccountOpeningDetail, AccountOpeningRequest, PersonalDetails
+from fieldteller.agents.schemas import Profile
+from fieldteller.agents.service import lock_agent
+from fieldteller.audit.service import record_audit_event
+from fieldteller.bank.service import get_current_business_date
+from fieldteller.customers.accounts import create_account, generate_account_number
+from fieldteller.customers.fields import validate_date_of_birth
+from fieldteller.customers.models import Account, Customer
+from fieldteller.customers.schemas import CustomerFields
+from fieldteller.customers.service import find_customer_by_document, update_customer
+from fieldteller.customers.summaries import load_customer_summaries
+from fieldteller.errors import ApiError, ErrorCode, InvalidFieldError
+from fieldteller.submissions.models import Submission, SubmissionKind, SubmissionStatus
+from fieldteller.submissions.schemas import SubmissionFields
+from fieldteller.submissions.service import add_submission, attach_uploads, is_replay
+from fieldteller.uploads.service import set_customer_photo
+
+
+def submit_account_opening(db: Session, agent: Profile, request: AccountOpeningRequest) -> None:
+    """Store the opening, unless `request` is a replay of a stored one."""
+    lock_agent(db, agent.id)
+    if is_replay(db, SubmissionKind.ACCOUNT_OPENING, agent.id, request):
+        return
+    customer = _lock_customer(db, request.customer_id)
+    submission = add_submission(db, SubmissionKind.ACCOUNT_OPENING, agent, request)
+    attach_uploads(db, submission, "idFrontUrl", [request.id_front_url])
+    attach_uploads(db, submission, "idBackUrl", [request.id_back_url])
+    if request.photo_url:
+        attach_uploads(db, submission, "photoUrl", [request.photo_url])
+    if request.customer:
+        _correct_customer(db, submission, customer, request.customer)
+    db.add(AccountOpening(**request.model_dump(exclude={"correction_of", "customer"})))
+
+
+def open_account(db: Session, submission: Submission) -> None:
+    opening = db.get_one(AccountOpening, submission.id)
+    customer = _lock_customer(db, opening.customer_id)
+    account = create_account(db, customer.id, opening.product, generate_account_number(db))
+    opening.account_number = account.account_number
+    # One branch never replaces the photo of another branch's customer.
+    if opening.photo_url and customer.branch_id == submission.branch_id:
+        set_customer_photo(db, customer, opening.photo_url)
+
+
+def select_summaries(submission_ids: Sequence[str]) -> Select[*tuple[Any, ...]]:
+    return (
+        select(AccountOpening.id, Customer.full_name.label("title"), AccountOpening.account_number)
+        .join(Customer, Customer.id == AccountOpening.customer_id)
+        .where(AccountOpening.id.in_(submission_ids))
+    )
+
+
+def load_detail(db: Session, fields: SubmissionFields) -> AccountOpeningDetail:
+    opening = db.get_one(AccountOpening, fields.id)
+    customer = db.get_one(Customer, opening.customer_id)
+    is_branch_customer = customer.branch_id == fields.branch_id
+    is_rejected = fields.status == SubmissionStatus.REJECTED
+    return AccountOpeningDetail(
+        **dict(fields),
+        customer_id=customer.id,
+        product=opening.product,
+        id_front_url=opening.id_front_url,
+        id_back_url=opening.id_back_url,
+        photo_url=opening.photo_url,
+        account_number=opening.account_number,
+        customer=load_customer_summaries(db, [customer.id], fields.branch_id)[0],
+        personal_details=PersonalDetails.model_validate(customer) if is_branch_customer else None,
+        can_correct_customer=is_rejected and _is_correctable(db, customer, fields.branch_id),
+    )
+
+
+def _lock_customer(db: Session, customer_id: str) -> Customer:
+    """Serialise a correction of the customer's details with the approval of their first account."""
+    customer = db.get(Customer, customer_id, with_for_update={"key_share": True})
+    if customer is None:
+        raise InvalidFieldError("customerId", "not_found", f"customer {customer_id} was not found")
+    return customer
+
+
+def _is_correctable(db: Session, customer: Customer, branch_id: str) -> bool:
+    has_account = db.scalar(select(exists().where(Account.customer_id == customer.id)))
+    return customer.branch_id == branch_id and not has_account
+
+
+def _correct_customer(
+    db: Session, submission: Submission, customer: Customer, fields: CustomerFields
+) -> None:
+    original = db.get(AccountOpening, submission.correction_of) if submission.correction_of else None
+    if not (
+        original
+        and original.customer_id == customer.id
+        and _is_correctable(db, customer, submission.branch_id)
+    ):
+        raise ApiError(
+            ErrorCode.CUSTOMER_NOT_CORRECTABLE,
+            f"customer {customer.id} must be in the branch, without an account, and the one of correctionOf",
+        )
+    validate_date_of_birth(fields.date_of_birth, get_current_business_date(db))
+    existing = find_customer_by_document(db, fields, submission.branch_id)
+    if existing and existing.id != customer.id:
+        raise ApiError(
+            ErrorCode.DUPLICATE_CUSTOMER,
+            f"customer {existing.id} has this idType and idNumber",
+            customer=existing,
+        )
+    # After registration, only the back office changes the e-mail address.
+    update_customer(db, customer, fields.model_copy(update={"email": customer.email}))
+    record_audit_event(
+        db,
+        "customer.corrected",
+        actor_id=submission.agent_id,
+        subject_id=customer.id,
+        branch_id=customer.branch_id,
+    )

@@ -1,0 +1,91 @@
+"""Storing photos, referencing them from records, and deleting the unreferenced ones."""
+
+from datetime import timedelta
+from hashlib import sha256
+
+from sqlalchemy import delete, false, update
+from sqlalchemy.orm import Session
+from starlette.concurrency import run_in_threadpool
+
+from fieldteller.agents.service import lock_agent
+from fieldteller.clock import get_utc_now
+from fieldteller.context import AppContext
+from fieldteller.customers.models import Customer
+from fieldteller.errors import IdConflictError, InvalidFieldError
+from fieldteller.uploads.images import normalise_image
+from fieldteller.uploads.models import Upload
+from fieldteller.uploads.schemas import UPLOAD_URL_PREFIX, StoredUpload
+from fieldteller.uploads.storage import create_file_name, get_file_path, write_file
+
+MAX_PHOTO_EDGE_PIXELS = 2560
+UNREFERENCED_UPLOAD_LIFETIME = timedelta(days=1)
+
+
+def get_upload_url(upload_id: str) -> str:
+    return UPLOAD_URL_PREFIX + upload_id
+
+
+def get_upload_id(url: str) -> str:
+    return url.removeprefix(UPLOAD_URL_PREFIX)
+
+
+async def store_upload(context: AppContext, agent_id: str, upload_id: str, content: bytes) -> StoredUpload:
+    """Write the file before its row, so that a stored row always has a file."""
+    jpeg = await run_in_threadpool(normalise_image, content, "JPEG", MAX_PHOTO_EDGE_PIXELS)
+    upload = Upload(
+        id=upload_id,
+        agent_id=agent_id,
+        file_name=create_file_name(),
+        content_hash=sha256(content).hexdigest(),
+    )
+    path = get_file_path(context.settings, upload.file_name)
+    is_inserted = False
+    try:
+        await write_file(path, jpeg)
+        is_inserted = await run_in_threadpool(_insert_upload, context, upload)
+    finally:
+        if not is_inserted:
+            path.unlink(missing_ok=True)
+    return StoredUpload(id=upload_id, url=get_upload_url(upload_id))
+
+
+def reference_upload(db: Session, agent_id: str, url: str, field: str) -> str:
+    """Exempt the agent's own upload from deletion and return its id. `field` names `url` in the request."""
+    upload_id = db.scalar(
+        update(Upload)
+        .where(Upload.id == get_upload_id(url), Upload.agent_id == agent_id)
+        .values(is_referenced=True)
+        .returning(Upload.id)
+    )
+    if upload_id is None:
+        raise InvalidFieldError(field, "unknown_upload", f"{field} is not an upload of agent {agent_id}")
+    return upload_id
+
+
+def set_customer_photo(db: Session, customer: Customer, url: str) -> None:
+    customer.photo_url = url
+    db.get_one(Upload, get_upload_id(url)).customer_id = customer.id
+
+
+def delete_unreferenced_uploads(context: AppContext) -> None:
+    cutoff = get_utc_now() - UNREFERENCED_UPLOAD_LIFETIME
+    with context.database.write() as db:
+        file_names = db.scalars(
+            delete(Upload)
+            .where(Upload.is_referenced == false(), Upload.created_at < cutoff)
+            .returning(Upload.file_name)
+        ).all()
+    for file_name in file_names:
+        get_file_path(context.settings, file_name).unlink(missing_ok=True)
+
+
+def _insert_upload(context: AppContext, upload: Upload) -> bool:
+    """Return False when `upload` is a replay of a stored one."""
+    with context.database.write() as db:
+        lock_agent(db, upload.agent_id)
+        stored = db.get(Upload, upload.id)
+        if stored is None:
+            db.add(upload)
+        elif (stored.agent_id, stored.content_hash) != (upload.agent_id, upload.content_hash):
+            raise IdConflictError(upload.id)
+    return stored is None
