@@ -22,6 +22,8 @@ from fieldteller.error_handlers import register_error_handlers
 from fieldteller.errors import ErrorBody
 from fieldteller.health.routes import router as health_router
 from fieldteller.jobs import create_scheduler
+from fieldteller.live.hub import LiveHub
+from fieldteller.live.routes import router as live_router
 from fieldteller.loans.routes import router as loans_router
 from fieldteller.mail.mailer import Mailer
 from fieldteller.merchants.routes import router as merchants_router
@@ -44,6 +46,7 @@ ROUTERS = [
     merchants_router,
     loans_router,
     approvals_router,
+    live_router,
     health_router,
 ]
 
@@ -53,6 +56,7 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     scheduler = create_scheduler(app.state.context)
     scheduler.start()
     yield
+    app.state.live_hub.close()
     scheduler.shutdown()
     app.state.context.database.close()
 
@@ -71,6 +75,7 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
     )
     app.state.context = AppContext(settings, Database(settings.get_database_url()), mailer)
     app.state.sign_in_semaphore = asyncio.Semaphore(MAX_CONCURRENT_SIGN_IN_COUNT)
+    app.state.live_hub = LiveHub(app.state.context.database)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
