@@ -1,6 +1,6 @@
 import type { Transaction, TransactionFilters } from '@/lib/api/types';
 import { deduplicateById } from '@/lib/arrays';
-import { getDisplayStatus } from '@/lib/history/status';
+import { getDisplayStatus } from '@/lib/transactions/status';
 
 export interface TransactionPage {
   items: Transaction[];

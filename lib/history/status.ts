@@ -1,6 +1,4 @@
-import type { Transaction, TransactionFilters } from '@/lib/api/types';
-
-export type DisplayStatus = NonNullable<TransactionFilters['status']>;
+import type { DisplayStatus } from '@/lib/transactions/status';
 
 export const STATUS_LABELS: Record<DisplayStatus, string> = {
   pending_sync: 'Pending sync',
@@ -8,8 +6,3 @@ export const STATUS_LABELS: Record<DisplayStatus, string> = {
   failed: 'Failed',
   reversed: 'Reversed',
 };
-
-/** The server keeps a reversed transaction's `status` as `posted`, and sets `reversedAt`. */
-export function getDisplayStatus(transaction: Pick<Transaction, 'status' | 'reversedAt'>): DisplayStatus {
-  return transaction.reversedAt ? 'reversed' : transaction.status;
-}
