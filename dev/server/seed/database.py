@@ -4,6 +4,7 @@ from sqlalchemy import exists, select
 
 from dev.server.seed.bank import seed_bank
 from dev.server.seed.customers import seed_customers
+from dev.server.seed.submissions import seed_submissions
 from dev.server.seed.transactions import seed_transactions
 from fieldteller.agents.models import Agent
 from fieldteller.context import AppContext
@@ -16,3 +17,4 @@ def seed_empty_database(context: AppContext) -> None:
         agents = seed_bank(db)
         seed_customers(db, agents)
         seed_transactions(db, context.settings, agents)
+        seed_submissions(db, context.settings, agents)
