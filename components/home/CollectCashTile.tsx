@@ -6,9 +6,11 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useIsOfflineReady } from '@/hooks/customers/useCustomerCache';
+import { useScreenSize } from '@/hooks/useScreenSize';
 
 export function CollectCashTile() {
   const router = useRouter();
+  const { isNarrow, hasLargeText } = useScreenSize();
   const subtitle = useIsOfflineReady() ? 'Works without a connection' : 'Needs a connection for now';
   return (
     <Touchable
@@ -28,7 +30,7 @@ export function CollectCashTile() {
           {subtitle}
         </Text>
       </View>
-      <Icon name="arrow-forward" size={22} color={colors.white} />
+      {isNarrow || hasLargeText ? null : <Icon name="arrow-forward" size={22} color={colors.white} />}
     </Touchable>
   );
 }

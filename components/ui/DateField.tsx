@@ -56,7 +56,6 @@ export function DateField({ label, value, onChange, onBlur, hint, error }: DateF
       inputMode: 'numeric',
       selectTextOnFocus: true,
       value: parts[part],
-      onChangeText: (text) => changePart(part, text),
     };
   }
 
@@ -64,13 +63,22 @@ export function DateField({ label, value, onChange, onBlur, hint, error }: DateF
     <Field label={label} hint={hint} error={error}>
       <View style={styles.row}>
         <View style={styles.shortPart}>
-          <TextField {...getPartProps('day', 'DD')} />
+          <TextField {...getPartProps('day', 'DD')} onChangeText={(text) => changePart('day', text)} />
         </View>
         <View style={styles.shortPart}>
-          <TextField ref={monthRef} {...getPartProps('month', 'MM')} />
+          <TextField
+            ref={monthRef}
+            {...getPartProps('month', 'MM')}
+            onChangeText={(text) => changePart('month', text)}
+          />
         </View>
         <View style={styles.longPart}>
-          <TextField ref={yearRef} {...getPartProps('year', 'YYYY')} onBlur={onBlur} />
+          <TextField
+            ref={yearRef}
+            {...getPartProps('year', 'YYYY')}
+            onChangeText={(text) => changePart('year', text)}
+            onBlur={onBlur}
+          />
         </View>
       </View>
     </Field>

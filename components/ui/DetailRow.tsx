@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     rowGap: 2,
   },
   label: { flexShrink: 1 },
-  value: { flexShrink: 1 },
+  value: { maxWidth: '100%' },
 });

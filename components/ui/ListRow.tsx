@@ -47,10 +47,12 @@ export function ListRow({
   'aria-label': ariaLabel,
   tabIndex,
 }: ListRowProps) {
-  const { hasLargeText } = useScreenSize();
+  const { hasLargeText, isNarrow } = useScreenSize();
+  // Otherwise words break in the middle.
+  const isTextOnly = hasLargeText && isNarrow;
   const content = (
     <>
-      {leading}
+      {isTextOnly ? null : leading}
       <View style={styles.text}>
         <Text variant="strong" color={isDisabled ? colors.secondary : titleColor}>
           {title}
@@ -63,7 +65,9 @@ export function ListRow({
         {trailing && hasLargeText ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </View>
       {trailing && !hasLargeText ? <View style={styles.trailing}>{trailing}</View> : null}
-      {hasChevron && !isDisabled ? <Icon name="chevron-forward" size={18} color={colors.secondary} /> : null}
+      {hasChevron && !isDisabled && !hasLargeText ? (
+        <Icon name="chevron-forward" size={18} color={colors.secondary} />
+      ) : null}
     </>
   );
 

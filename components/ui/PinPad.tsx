@@ -71,11 +71,17 @@ export function PinPad({ title, subtitle, emphasis, icon = 'lock-closed', onComp
       <View style={[styles.prompt, isShort && styles.shortPrompt]}>
         {isShort ? null : <IconTile icon={icon} size={56} />}
         <View style={styles.titles}>
-          <Text role="heading" variant="title" align="center">
+          <Text role="heading" variant="title" align="center" maxFontSizeMultiplier={1.2}>
             {title}
           </Text>
           {subtitle ? (
-            <Text color={colors.secondary} align="center" emphasis={emphasis} emphasisColor={colors.text}>
+            <Text
+              color={colors.secondary}
+              align="center"
+              maxFontSizeMultiplier={1.5}
+              emphasis={emphasis}
+              emphasisColor={colors.text}
+            >
               {subtitle}
             </Text>
           ) : null}

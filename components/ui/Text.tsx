@@ -13,6 +13,8 @@ export interface TextProps extends NativeTextProps {
 }
 
 const MAX_FONT_SCALE = 2;
+/** Titles scale less than body text, as they do in both platforms' own type scales. */
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 function renderEmphasis(children: ReactNode, emphasis: string | undefined, color: string): ReactNode {
   if (typeof children !== 'string' || !emphasis || !children.includes(emphasis)) return children;
@@ -38,7 +40,7 @@ export function Text({
 }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
       style={[typography[variant], { color, textAlign: align }, style]}
       {...props}
     >

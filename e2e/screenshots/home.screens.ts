@@ -39,3 +39,30 @@ test('Home while loading and after a failed load', async ({ device, server, capt
   await expect(device.getButton('Retry today’s total')).toBeVisible({ timeout: 15_000 });
   await captureScreen('home-error');
 });
+
+test('Home with long names, the largest total and a light brand colour', async ({
+  page,
+  device,
+  captureScreen,
+}) => {
+  await page.route('**/branding', async (route) => {
+    const response = await route.fetch();
+    const branding = await response.json();
+    const bankName = 'The Co-operative Savings and Credit Bank of the Rift Valley';
+    await route.fulfill({
+      response,
+      json: { ...branding, bankName, primaryColor: '#FFC933', logoUrl: null },
+    });
+  });
+  await page.route('**/transactions/totals', async (route) => {
+    const response = await route.fetch();
+    const totals = await response.json();
+    await route.fulfill({
+      response,
+      json: { ...totals, collectionAmountMinor: 200_000_000, collectionCount: 148 },
+    });
+  });
+  await device.signInAndEnrol(AGENT);
+  await expect(device.getText('100% of daily limit')).toBeVisible();
+  await captureScreen('home-extremes');
+});
