@@ -17,6 +17,7 @@ import { createSessionStorage } from '@/lib/session/sessionStorage';
 import { createSessionValue } from '@/lib/session/sessionValue';
 import { createEncryptedStorage } from '@/lib/storage/encryptedStorage';
 import { createTotalsService } from '@/lib/totals/totalsService';
+import { createTransferService } from '@/lib/transfers/transferService';
 
 export type ServiceAdapters = Pick<
   Adapters,
@@ -40,6 +41,7 @@ export function createServices(options: { apiUrl: string; adapters: ServiceAdapt
   const pin = createPinService(adapters, api, session);
   const customerCache = createCustomerCache(api, session, sessionStorage);
   const totals = createTotalsService(api, session, sessionStorage);
+  const transfers = createTransferService(api, session, sessionStorage);
 
   const storedTransactions = createSessionValue<Transaction[]>(session, sessionStorage, 'stored', []);
   const queueStore = createQueueStore(encryptedStorage);
@@ -132,6 +134,7 @@ export function createServices(options: { apiUrl: string; adapters: ServiceAdapt
     totals,
     queue,
     collections,
+    transfers,
     start,
     stop,
     signIn,

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 
+import { UnconfirmedTransferBanner } from '@/components/transfer/UnconfirmedTransferBanner';
 import { Banner } from '@/components/ui/Banner';
 import { useQueue } from '@/hooks/queue/useQueue';
 import { useIsEnrolled } from '@/hooks/session/usePin';
@@ -17,6 +18,7 @@ export function HomeBanners() {
 
   return (
     <>
+      <UnconfirmedTransferBanner />
       {items.length > 0 ? (
         <Banner
           tone={hasStoppedItem ? 'danger' : 'warning'}

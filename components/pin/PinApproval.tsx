@@ -1,3 +1,5 @@
+import { useEffect, useRef } from 'react';
+
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { PinPad } from '@/components/ui/PinPad';
 import { useServices } from '@/context/ServicesContext';
@@ -23,10 +25,23 @@ type PinApprovalProps = (DeviceMode | OnlineMode) & {
 /** The PIN step of every flow. The keypad is locked until the callback settles, and shows its rejection. */
 export function PinApproval(props: PinApprovalProps) {
   const services = useServices();
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   async function approveWithPin(pin: string): Promise<void> {
-    if (props.mode === 'device') await props.onPinEntered(pin);
-    else await props.onApproved(await services.pin.verifyOnline(pin));
+    if (props.mode === 'device') {
+      await props.onPinEntered(pin);
+      return;
+    }
+    const pinProof = await services.pin.verifyOnline(pin);
+    // Going back while the server checks the PIN cancels the approval.
+    if (isMountedRef.current) await props.onApproved(pinProof);
   }
 
   return (

@@ -12,6 +12,11 @@ export function findOnlyActiveAccount(customer: AccountHolder): AccountSummary |
   return activeAccounts.length === 1 ? activeAccounts[0] : undefined;
 }
 
+/** The server withholds the phone number, which every customer has, outside the customer's branch. */
+export function isOtherBranchCustomer({ phone }: CustomerSummary): boolean {
+  return phone === null;
+}
+
 function describeAccounts(customer: AccountHolder): string {
   const [firstAccount, ...otherAccounts] = customer.accounts;
   if (!firstAccount) return 'No account yet';
@@ -21,7 +26,7 @@ function describeAccounts(customer: AccountHolder): string {
     : formatCount(customer.accounts.length, 'account');
 }
 
-/** `0700 000 123 · 2 accounts`. The server withholds the phone number of another branch's customer. */
+/** `0700 000 123 · 2 accounts` */
 export function describeCustomer(customer: CustomerSummary): string {
   const contact = customer.phone ? formatPhoneNumber(customer.phone) : 'Another branch';
   return `${contact} · ${describeAccounts(customer)}`;

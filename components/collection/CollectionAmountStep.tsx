@@ -1,0 +1,73 @@
+import { useState } from 'react';
+
+import { SelectedCustomerCard } from '@/components/customers/SelectedCustomerCard';
+import { PaymentScreen } from '@/components/payment/PaymentScreen';
+import { AmountField } from '@/components/ui/AmountField';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { TextField } from '@/components/ui/TextField';
+import { useAgent } from '@/context/SessionContext';
+import { useCollectionBlocker } from '@/hooks/collection/useCollectionBlocker';
+import type { CollectionFlowState } from '@/hooks/collection/useCollectionFlow';
+import { useLimitMessage } from '@/hooks/payment/useLimitMessage';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useScreenSize } from '@/hooks/useScreenSize';
+import type { AccountSummary, CustomerSummary } from '@/lib/api/types';
+import { MAX_REFERENCE_LENGTH } from '@/lib/payments/reference';
+
+interface CollectionAmountStepProps {
+  flow: CollectionFlowState;
+  customer: CustomerSummary;
+  account: AccountSummary;
+}
+
+export function CollectionAmountStep({ flow, customer, account }: CollectionAmountStepProps) {
+  const { amountMinor, reference } = flow;
+  const { transactionLimitMinor } = useAgent();
+  const { formatAmount } = useFormatters();
+  const { isShort } = useScreenSize();
+  const blocker = useCollectionBlocker(account);
+  const limitMessage = useLimitMessage('collection', amountMinor);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  function reviewCollection(): void {
+    setIsSubmitted(true);
+    if (amountMinor) flow.reviewDraft({ customer, account, amountMinor, reference: reference.trim() });
+  }
+
+  const referenceField = (
+    <TextField
+      isLabelHidden
+      label="Reference (optional)"
+      icon="create-outline"
+      value={reference}
+      onChangeText={flow.setReference}
+      maxLength={MAX_REFERENCE_LENGTH}
+      enterKeyHint="done"
+    />
+  );
+  const footer = (
+    <>
+      {blocker ? <Banner tone="danger" {...blocker} /> : null}
+      <Button label="Continue" isDisabled={Boolean(blocker ?? limitMessage)} onPress={reviewCollection} />
+    </>
+  );
+
+  return (
+    <PaymentScreen type="collection" stepLabel="Amount" onBack={flow.navigation.goBack} footer={footer}>
+      <SelectedCustomerCard customer={customer} account={account} onChange={flow.selection.clearCustomer} />
+      <AmountField
+        variant="keypad"
+        label="Amount"
+        value={amountMinor}
+        onChange={flow.setAmountMinor}
+        hint={`Up to ${formatAmount(transactionLimitMinor)} per collection`}
+        error={isSubmitted && !amountMinor ? 'Enter the amount of cash.' : limitMessage}
+      >
+        {isShort ? null : referenceField}
+      </AmountField>
+      {/* On a short screen the keypad has priority over the optional field. */}
+      {isShort ? referenceField : null}
+    </PaymentScreen>
+  );
+}
