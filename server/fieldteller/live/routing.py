@@ -56,7 +56,7 @@ def _route_event(event: FeedEvent) -> Routes:
             yield from _route_submission_event(event, is_approved=verb == "approved")
         # `customers` makes a phone download the customer cache, which a new customer does not justify
         # for the whole branch. The agent who opened the account receives it with the approval.
-        case ["customer", "registered"] | ["account", "opened"]:
+        case ["customer", "registered"]:
             pass
         case ["customer" | "account", _]:
             yield _get_branch_channel(event), {Topic.CUSTOMERS}
