@@ -15,7 +15,7 @@ from fieldteller.bank.service import get_current_business_date
 from fieldteller.customers.accounts import create_account, generate_account_number
 from fieldteller.customers.fields import validate_date_of_birth
 from fieldteller.customers.models import Account, Customer
-from fieldteller.customers.schemas import CustomerFields
+from fieldteller.customers.schemas import CustomerFields, CustomerSummary
 from fieldteller.customers.service import find_customer_by_document, update_customer
 from fieldteller.customers.summaries import load_customer_summaries
 from fieldteller.errors import ApiError, ErrorCode, InvalidFieldError
@@ -39,6 +39,22 @@ def submit_account_opening(db: Session, agent: Profile, request: AccountOpeningR
     if request.customer:
         _correct_customer(db, submission, customer, request.customer)
     db.add(AccountOpening(**request.model_dump(exclude={"correction_of", "customer"})))
+
+
+def amend_registration(
+    db: Session, agent: Profile, customer_id: str, fields: CustomerFields
+) -> CustomerSummary:
+    """Replace the details of a customer whom `agent` registered and whose first opening is not stored yet."""
+    lock_agent(db, agent.id)
+    customer = _lock_customer(db, customer_id)
+    has_opening = db.scalar(select(exists().where(AccountOpening.customer_id == customer.id)))
+    if customer.created_by != agent.id or has_opening or not _is_correctable(db, customer, agent.branch_id):
+        raise ApiError(
+            ErrorCode.CUSTOMER_NOT_CORRECTABLE,
+            f"customer {customer.id} must be the caller's registration, without an opening or an account",
+        )
+    _replace_details(db, customer, fields, agent.id)
+    return load_customer_summaries(db, [customer.id], agent.branch_id)[0]
 
 
 def open_account(db: Session, submission: Submission) -> None:
@@ -104,20 +120,20 @@ def _correct_customer(
             ErrorCode.CUSTOMER_NOT_CORRECTABLE,
             f"customer {customer.id} must be in the branch, without an account, and the one of correctionOf",
         )
+    # After registration, only the back office changes the e-mail address.
+    _replace_details(db, customer, fields.model_copy(update={"email": customer.email}), submission.agent_id)
+
+
+def _replace_details(db: Session, customer: Customer, fields: CustomerFields, actor_id: str) -> None:
     validate_date_of_birth(fields.date_of_birth, get_current_business_date(db))
-    existing = find_customer_by_document(db, fields, submission.branch_id)
+    existing = find_customer_by_document(db, fields, customer.branch_id)
     if existing and existing.id != customer.id:
         raise ApiError(
             ErrorCode.DUPLICATE_CUSTOMER,
             f"customer {existing.id} has this idType and idNumber",
             customer=existing,
         )
-    # After registration, only the back office changes the e-mail address.
-    update_customer(db, customer, fields.model_copy(update={"email": customer.email}))
+    update_customer(db, customer, fields)
     record_audit_event(
-        db,
-        "customer.corrected",
-        actor_id=submission.agent_id,
-        subject_id=customer.id,
-        branch_id=customer.branch_id,
+        db, "customer.corrected", actor_id=actor_id, subject_id=customer.id, branch_id=customer.branch_id
     )
