@@ -56,6 +56,7 @@ class LoanDetail(SubmissionFields, LoanQuote):
 class LoanSummary(ApiModel):
     id: str
     merchant_id: str
+    business_name: str
     amount_minor: int
     term_months: int
     instalment_minor: int

@@ -96,7 +96,11 @@ def get_customer_business(db: Session, customer_id: str, branch_id: str) -> Cust
     )
     loans = db.execute(
         select(
-            *LoanApplication.__table__.columns, Submission.status, Submission.agent_id, Submission.created_at
+            *LoanApplication.__table__.columns,
+            Merchant.business_name,
+            Submission.status,
+            Submission.agent_id,
+            Submission.created_at,
         )
         .select_from(Merchant)
         .join(LoanApplication, LoanApplication.merchant_id == Merchant.id)

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+
+import { SubmissionRow } from '@/components/submissions/SubmissionRow';
+import type { RowPosition } from '@/components/ui/ListRow';
+import { Pill } from '@/components/ui/Pill';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { SubmissionSummary } from '@/lib/api/submissions';
+import { formatAccountNumber } from '@/lib/formatting';
+
+export function OwnSubmissionRow({
+  submission,
+  position,
+}: {
+  submission: SubmissionSummary;
+  position?: RowPosition;
+}) {
+  const { formatDayLabel, getBusinessDate } = useFormatters();
+  const { id, accountNumber, createdAt, correctionId } = submission;
+  return (
+    <SubmissionRow
+      submission={submission}
+      description={
+        accountNumber ? formatAccountNumber(accountNumber) : formatDayLabel(getBusinessDate(createdAt))
+      }
+      marker={correctionId ? <Pill label="Corrected" /> : undefined}
+      position={position}
+      onPress={() => router.push(`/submissions/${id}`)}
+    />
+  );
+}

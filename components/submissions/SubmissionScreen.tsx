@@ -1,0 +1,33 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { getKindView } from '@/components/submissions/kinds';
+import { SubmissionStatusPill } from '@/components/submissions/StatusPill';
+import { Screen } from '@/components/ui/Screen';
+import type { SubmissionDetail } from '@/lib/api/submissions';
+
+interface SubmissionScreenProps {
+  /** Undefined until it has loaded. */
+  submission: SubmissionDetail | undefined;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of a submission's detail: its kind as the title, and its status beside it. */
+export function SubmissionScreen({ submission, footer, children }: SubmissionScreenProps) {
+  const queryClient = useQueryClient();
+  return (
+    <Screen
+      title={submission ? getKindView(submission.kind).title : 'Submission'}
+      headerRight={submission && <SubmissionStatusPill status={submission.status} />}
+      footer={footer}
+      onRefresh={() =>
+        queryClient.invalidateQueries({
+          predicate: ({ queryKey }) => queryKey[0] === 'photos' || queryKey.includes('detail'),
+        })
+      }
+    >
+      {children}
+    </Screen>
+  );
+}
