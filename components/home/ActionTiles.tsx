@@ -9,11 +9,13 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import { useAgent } from '@/context/SessionContext';
+import { useApprovalCount } from '@/hooks/approvals/useApprovalCount';
 import { useScreenSize } from '@/hooks/useScreenSize';
 
-export function ActionTiles({ approvalCount }: { approvalCount: number }) {
+export function ActionTiles() {
   const router = useRouter();
   const { role } = useAgent();
+  const approvalCount = useApprovalCount();
   const { isNarrow, hasLargeText } = useScreenSize();
 
   return (

@@ -110,6 +110,12 @@ describe('navigation', () => {
     expect(screen.getByText('Market Street')).toBeOnTheScreen();
   });
 
+  it('shows the count of waiting approvals on their tile', async () => {
+    const counts = { totalCount: 4, countsByKind: { loan: 4 } };
+    await renderApp({ agent: SUPERVISOR, stubs: { 'GET /approvals/counts': counts } });
+    expect(screen.getByRole('button', { name: 'Approvals, 4 waiting' })).toBeOnTheScreen();
+  });
+
   it('opens Sync from the banner', async () => {
     await renderWithQueuedCollection();
     await pressButton('1 collection waiting to sync');

@@ -36,7 +36,7 @@ export default function HomeScreen() {
       <TodayCard />
       <HomeBanners />
       <CollectCashTile />
-      <ActionTiles approvalCount={0} />
+      <ActionTiles />
       <LatestTransactions />
     </Screen>
   );
