@@ -12,6 +12,8 @@ const SUBJECT_PATTERNS: [RegExp, PictureSubject][] = [
   [/\bdocument/i, 'document'],
   [/\bcustomer|\bface\b/i, 'portrait'],
 ];
+// Pictures are landscape; these have margins wide enough to crop to the phone's upright frame.
+const UPRIGHT_SUBJECTS: PictureSubject[] = ['portrait', 'document'];
 
 /** Chooses the subject from the nearest text on screen, as the person holding the phone would. */
 function findSubject(element: HTMLElement | null): PictureSubject {
@@ -25,7 +27,9 @@ export function CameraViewfinder({ ref, style, onReady }: CameraPreviewProps): R
 
   function drawFrame(): HTMLCanvasElement {
     const canvas = canvasRef.current!;
-    drawPicture(canvas, findSubject(canvas));
+    const subject = findSubject(canvas);
+    drawPicture(canvas, subject);
+    canvas.style.objectFit = UPRIGHT_SUBJECTS.includes(subject) ? 'cover' : 'contain';
     return canvas;
   }
 
@@ -38,11 +42,7 @@ export function CameraViewfinder({ ref, style, onReady }: CameraPreviewProps): R
 
   return (
     <View style={style}>
-      <canvas
-        ref={canvasRef}
-        aria-hidden
-        style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'contain' }}
-      />
+      <canvas ref={canvasRef} aria-hidden style={{ position: 'absolute', width: '100%', height: '100%' }} />
     </View>
   );
 }

@@ -1,5 +1,3 @@
-import './panel.css';
-
 import { Outfit_400Regular } from '@expo-google-fonts/outfit/400Regular';
 import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
@@ -31,6 +29,7 @@ export function PreviewPage({ apiUrl }: { apiUrl: string }): ReactElement {
 
   return (
     <QueryClientProvider client={queryClient}>
+      <link rel="stylesheet" href="/panel.css" precedence="default" />
       <div className="preview-page">
         <PhoneFrame key={launchCount} ref={frameRef} isAirplaneMode={settings.isAirplaneMode} />
         <aside className="panel" aria-label="Control panel">

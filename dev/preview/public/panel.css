@@ -1,4 +1,3 @@
-/* The app's frame loads this file too, so every selector starts with a class of the panel page. */
 .preview-page {
   --text: #f1efe9;
   --secondary-text: #a9aca8;
@@ -175,7 +174,8 @@
   filter: brightness(1.2);
 }
 .panel select {
-  width: 150px;
+  flex: none;
+  width: 132px;
 }
 .panel-error {
   color: #ffa9a0;
