@@ -2,6 +2,7 @@ import { CustomerAccounts } from '@/components/customers/CustomerAccounts';
 import { CustomerActivity } from '@/components/customers/CustomerActivity';
 import { CustomerIdentity } from '@/components/customers/CustomerIdentity';
 import { CustomerPersonalDetails } from '@/components/customers/CustomerPersonalDetails';
+import { CustomerBusiness } from '@/components/submissions/CustomerBusiness';
 import { Banner } from '@/components/ui/Banner';
 import { isConnectionError } from '@/lib/api/errors';
 import type { CustomerDetail, CustomerSummary } from '@/lib/api/types';
@@ -42,6 +43,7 @@ export function CustomerOverview({ customer, detail, error, onRetry }: CustomerO
         />
       ) : null}
       <CustomerAccounts customer={customer} balancesMinor={detail?.details?.balancesMinor} />
+      {detail ? <CustomerBusiness customerId={customer.id} /> : null}
       <CustomerActivity customer={customer} />
       {detail?.details ? (
         <CustomerPersonalDetails idNumber={detail.idNumber} details={detail.details} />

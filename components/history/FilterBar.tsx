@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { ChoiceChips } from '@/components/history/ChoiceChips';
 import { TYPE_CHOICES } from '@/components/history/filterChoices';
 import { Chip } from '@/components/ui/Chip';
+import { ChipScroller } from '@/components/ui/ChipScroller';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { spacing } from '@/constants/theme';
 import type { History } from '@/hooks/history/useHistory';
@@ -12,14 +12,6 @@ const SCOPE_OPTIONS = [
   { value: 'own', label: 'Mine' },
   { value: 'branch', label: 'Branch' },
 ] as const;
-
-function ChipScroller({ children }: { children: ReactNode }) {
-  return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
-      {children}
-    </ScrollView>
-  );
-}
 
 export function FilterBar({ history }: { history: History }) {
   const { canSwitchScope, scope, setScope, filters, chips, changeFilters, isEmpty } = history;
@@ -53,5 +45,4 @@ export function FilterBar({ history }: { history: History }) {
 
 const styles = StyleSheet.create({
   scope: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

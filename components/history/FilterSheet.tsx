@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AgentFilterField } from '@/components/history/AgentFilterField';
-import { ChoiceChips } from '@/components/history/ChoiceChips';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { CustomerFilterField } from '@/components/history/CustomerFilterField';
 import { PERIOD_CHOICES, STATUS_CHOICES, TYPE_CHOICES } from '@/components/history/filterChoices';
 import { AmountField } from '@/components/ui/AmountField';

@@ -1,4 +1,4 @@
-import type { Choice } from '@/components/history/ChoiceChips';
+import type { Choice } from '@/components/ui/ChoiceChips';
 import { DATE_PRESET_LABELS, type HistoryFilters } from '@/lib/history/filters';
 import { STATUS_LABELS } from '@/lib/history/status';
 

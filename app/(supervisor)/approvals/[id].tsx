@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { ApprovalDetail } from '@/components/approvals/ApprovalDetail';
+import { DecisionPinStep } from '@/components/approvals/DecisionPinStep';
+import { useDecisionFlow } from '@/hooks/approvals/useDecisionFlow';
+
+export default function ApprovalScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const flow = useDecisionFlow(id);
+  const submission = flow.query.data?.submission;
+
+  if (submission && flow.pendingDecision) {
+    return <DecisionPinStep submission={submission} fields={flow.pendingDecision} flow={flow} />;
+  }
+  return <ApprovalDetail flow={flow} />;
+}
