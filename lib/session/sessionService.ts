@@ -83,15 +83,13 @@ export function createSessionService(transport: Transport, storage: SessionStora
   }
 
   async function restoreStoredSession(): Promise<void> {
-    const [storedRecord, lastActivityMs] = await Promise.all([
-      storage.readRecord(),
-      storage.readLastActivityMs(),
-    ]);
+    const storedRecord = await storage.readRecord();
     if (!storedRecord) return endSession(null, null);
+    storage.open(storedRecord.sessionId);
+    const lastActivityMs = await storage.readLastActivityMs();
     if (lastActivityMs === null || isActivityExpired(lastActivityMs, Date.now())) {
       return endSession(storedRecord, 'inactivity');
     }
-    storage.open(storedRecord.sessionId);
     await activateSession(storedRecord, lastActivityMs);
   }
 

@@ -8,7 +8,7 @@ import type { EncryptedStorage } from '@/lib/storage/encryptedStorage';
 const RECORD_KEYCHAIN_KEY = 'session';
 const LAST_EMAIL_STORAGE_KEY = 'last-email';
 const SESSION_PREFIX = 'session/';
-const LAST_ACTIVITY_STORAGE_KEY = `${SESSION_PREFIX}last-activity`;
+const LAST_ACTIVITY_NAME = 'last-activity';
 
 type SessionAdapters = Pick<Adapters, 'keychain' | 'storage'> & {
   files: Pick<Adapters['files'], 'clearTemporaryFiles'>;
@@ -46,10 +46,11 @@ export function createSessionStorage(
     },
 
     clear(): Promise<void> {
+      const lastActivityKey = getValueKey(LAST_ACTIVITY_NAME);
       openSessionId = null;
       return mutex.runExclusive(async () => {
         // Without the timestamp, a session whose deletion is interrupted counts as expired at launch.
-        await storage.removeItem(LAST_ACTIVITY_STORAGE_KEY).catch(ignoreError);
+        await storage.removeItem(lastActivityKey).catch(ignoreError);
         await Promise.allSettled([
           keychain.removeItem(RECORD_KEYCHAIN_KEY),
           removeSessionKeys(),
@@ -66,11 +67,11 @@ export function createSessionStorage(
       writeWhileOpen(() => keychain.setItem(RECORD_KEYCHAIN_KEY, JSON.stringify(record))),
 
     async readLastActivityMs(): Promise<number | null> {
-      const value = await storage.getItem(LAST_ACTIVITY_STORAGE_KEY);
+      const value = await storage.getItem(getValueKey(LAST_ACTIVITY_NAME));
       return value === null ? null : Number(value);
     },
     writeLastActivityMs: (timeMs: number): Promise<void> =>
-      writeWhileOpen(() => storage.setItem(LAST_ACTIVITY_STORAGE_KEY, String(timeMs))),
+      writeWhileOpen(() => storage.setItem(getValueKey(LAST_ACTIVITY_NAME), String(timeMs))),
 
     /** Resolves to null when the value is absent or unreadable. */
     readValue: <Value>(name: string): Promise<Value | null> =>

@@ -1,5 +1,16 @@
-import { createCollectionInput, createCustomer } from '@/__tests__/support/factories';
-import { advanceTime, restartDevice, startDevice, type TestDevice } from '@/__tests__/support/testDevice';
+import {
+  createCollectionInput,
+  createCustomer,
+  createId,
+  createProfile,
+} from '@/__tests__/support/factories';
+import {
+  advanceTime,
+  restartDevice,
+  signIn,
+  startDevice,
+  type TestDevice,
+} from '@/__tests__/support/testDevice';
 
 const MINUTE_MS = 60_000;
 const UUID = /[0-9a-f-]{36}/;
@@ -30,7 +41,7 @@ describe('launch', () => {
 
   it('signs out when the activity timestamp is missing', async () => {
     const device = await startDevice();
-    device.adapters.storage.entries.delete('session/last-activity');
+    device.adapters.storage.entries.delete(`session/${device.services.session.getSessionId()}/last-activity`);
 
     expect(getState(await restartDevice(device)).status).toBe('signedOut');
   });
@@ -38,6 +49,16 @@ describe('launch', () => {
   it('signs out when the keychain is unavailable', async () => {
     const device = await startDevice();
     device.adapters.keychain.isAvailable = false;
+
+    expect(getState(await restartDevice(device)).status).toBe('signedOut');
+  });
+
+  it('does not restore an earlier agent’s session that the keychain failed to delete', async () => {
+    const device = await startDevice();
+    device.adapters.keychain.isAvailable = false;
+    await device.services.session.signOut('manual');
+    await signIn(device, createProfile({ id: createId() }));
+    device.adapters.keychain.isAvailable = true;
 
     expect(getState(await restartDevice(device)).status).toBe('signedOut');
   });
