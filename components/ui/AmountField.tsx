@@ -76,7 +76,7 @@ function KeypadAmountField({
 }
 
 export function AmountField(props: AmountFieldProps) {
-  const { amountFormat, currency, formatAmount } = useFormatters();
+  const { amountFormat, currency } = useFormatters();
   const input = useAmountInput(props.value, props.onChange);
 
   if (props.variant === 'keypad') return <KeypadAmountField {...props} input={input} />;
@@ -84,7 +84,6 @@ export function AmountField(props: AmountFieldProps) {
     <TextField
       label={props.label}
       prefix={currency}
-      placeholder={formatAmount(0)}
       inputMode={amountFormat.minorUnits > 0 ? 'decimal' : 'numeric'}
       value={input.text}
       onChangeText={input.changeText}

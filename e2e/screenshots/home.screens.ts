@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { test } from '../support/fixtures';
 import { AGENT, SUPERVISOR } from '../support/logins';
+import { collectCash } from '../support/payments';
 
 test("a supervisor's Home and menu", async ({ device, captureScreen }) => {
   await device.signInAndEnrol(SUPERVISOR);
@@ -26,6 +27,23 @@ test("an agent's Home on a new phone, then offline", async ({ device, captureScr
   await device.setAirplaneMode(true);
   await expect(device.getText(/You are offline/)).toBeVisible();
   await captureScreen('home-offline');
+});
+
+test('a waiting collection on Home and through sign-out', async ({ page, device, captureScreen }) => {
+  await device.signInAndEnrol(SUPERVISOR);
+  await device.setAirplaneMode(true);
+  await collectCash(device, SUPERVISOR.pin!, '2400');
+  await device.getButton('Done').click();
+  await expect(device.getButton('1 collection waiting to sync')).toBeVisible();
+  await captureScreen('home-waiting');
+
+  await device.getButton('Open menu').click();
+  await device.getButton('Sign out').click();
+  await captureScreen('sign-out-waiting');
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(device.getButton('Retry now')).toBeVisible();
+  await captureScreen('sign-in-waiting');
 });
 
 test('Home while loading and after a failed load', async ({ device, server, captureScreen }) => {
