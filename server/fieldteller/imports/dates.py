@@ -63,7 +63,7 @@ def _parse_year_last_date(text: str, first: int, second: int, year: int, *, orde
 def _parse_named_month_date(text: str) -> date:
     """The parser fills a missing part from its default, so two defaults reveal an incomplete date."""
     try:
-        dates = {
+        dates: set[date] = {
             parser.parse(text, default=datetime.fromisoformat(default), ignoretz=True).date()
             for default in ("2000-01-01", "2004-03-02")
         }

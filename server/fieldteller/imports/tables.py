@@ -113,7 +113,7 @@ def _read_records(header: Cells, numbered_rows: Iterator[tuple[int, Cells]]) -> 
     column_names = [find_column_name(cell) for cell in header]
     _validate_header(column_names)
     header_width = max(index for index, cell in enumerate(header) if not _is_blank(cell)) + 1
-    records = []
+    records: list[Record] = []
     for row_number, cells in numbered_rows:
         if all(map(_is_blank, cells)) or cells == header:
             continue
