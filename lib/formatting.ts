@@ -15,13 +15,18 @@ export function maskAccountNumber(accountNumber: string): string {
   return `••••${NO_BREAK_SPACE}${accountNumber.slice(-4)}`;
 }
 
+/** The server stores digits only. A number of 12 or more, with no leading zero, has a country code. */
+export function restorePlusSign(phoneNumber: string): string {
+  return /^[1-9]\d{11,}$/.test(phoneNumber) ? `+${phoneNumber}` : phoneNumber;
+}
+
 /** Groups digits in threes from the right. A single leading digit joins the first group: `0700 000 123`. */
 export function formatPhoneNumber(phoneNumber: string): string {
   const grouped = phoneNumber
     .replace(/\D/g, '')
     .replace(/\B(?=(\d{3})+$)/g, NO_BREAK_SPACE)
     .replace(/^(\d)\s/, '$1');
-  return phoneNumber.trim().startsWith('+') ? `+${grouped}` : grouped;
+  return restorePlusSign(phoneNumber.trim()).startsWith('+') ? `+${grouped}` : grouped;
 }
 
 export function getFirstName(fullName: string): string {

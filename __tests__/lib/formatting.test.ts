@@ -24,6 +24,7 @@ it.each([
   ['0700000123', '0700 000 123'],
   ['+254700000123', '+254 700 000 123'],
   ['5550123', '5550 123'],
+  ['254700000123', '+254 700 000 123'],
 ])('formats the phone number %s as %s', (phoneNumber, expected) => {
   expect(normalizeSpaces(formatPhoneNumber(phoneNumber))).toBe(expected);
 });

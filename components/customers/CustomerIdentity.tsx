@@ -9,11 +9,11 @@ import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
 import { useAdapters } from '@/context/AdaptersContext';
 import type { CustomerSummary } from '@/lib/api/types';
-import { formatPhoneNumber } from '@/lib/formatting';
+import { formatPhoneNumber, restorePlusSign } from '@/lib/formatting';
 
 function CallButton({ phone }: { phone: string }) {
   const { linking } = useAdapters();
-  const call = useMutation({ mutationFn: () => linking.callPhone(phone) });
+  const call = useMutation({ mutationFn: () => linking.callPhone(restorePlusSign(phone)) });
   return (
     <>
       <Button

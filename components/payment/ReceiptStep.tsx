@@ -28,13 +28,13 @@ function describeResult(transaction: Transaction, isOnline: boolean): ComponentP
       };
     case 'posted':
       return {
-        icon: 'checkmark',
+        icon: 'checkmark-circle',
         title: transaction.type === 'transfer' ? 'Transfer sent' : 'Cash collected',
         subtitle: 'The money is in the account.',
       };
     case 'failed':
       return {
-        icon: 'close',
+        icon: 'close-circle',
         tone: 'danger',
         title: 'The bank refused this',
         subtitle: 'The cash is still the customer’s. Return it and tell your supervisor.',

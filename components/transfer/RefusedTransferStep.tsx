@@ -40,7 +40,7 @@ export function RefusedTransferStep({
     <>
       <Screen footer={footer}>
         <ResultHeader
-          icon="close"
+          icon="close-circle"
           tone="danger"
           title="Transfer not sent"
           subtitle={getRefusalMessage(error, formatMoney)}

@@ -51,7 +51,7 @@ export function TransferDetailsStep({ flow, customer, account }: TransferDetails
 
   const footer = (
     <>
-      <OfflineBanner message="What you have entered is kept." />
+      <OfflineBanner message="Your details are kept." />
       {isOnline && form.formError ? <Banner tone="danger" message={form.formError} /> : null}
       <Button
         label="Continue"

@@ -42,7 +42,7 @@ function TransferStep({ flow }: { flow: TransferFlowState }) {
           payment={{ type: 'transfer', toAccount: step.draft.toAccount, amountMinor: step.draft.amountMinor }}
           name={step.draft.holderName}
           caption={`Send to ${step.draft.holderName}`}
-          notice={<OfflineBanner message="What you have entered is kept." />}
+          notice={<OfflineBanner message="Your details are kept." />}
           isBlocked={!isOnline}
           onBack={navigation.goBack}
           onConfirm={() => flow.confirmDraft(step.draft)}

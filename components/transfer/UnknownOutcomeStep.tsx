@@ -53,7 +53,8 @@ export function UnknownOutcomeStep({
         />
         <TransferSummary hasAmount draft={draft} />
         <Text variant="small" color={colors.secondary} align="center">
-          Checking can never send it twice. If you are signed out first, look for it in History.
+          Checking finishes this same transfer and can never send it twice. If you are signed out first, look
+          for it in History.
         </Text>
       </Screen>
       <RepeatTapGuard />
