@@ -131,3 +131,5 @@ class InvalidFieldError(ApiError):
         super().__init__(
             ErrorCode.INVALID_REQUEST, message, field_errors=[FieldError(field=field, code=code)]
         )
+        self.field = field
+        self.cause = code

@@ -374,6 +374,7 @@ def upgrade() -> None:
             ["branch_id", "status", "created_at", "id"],
             unique=False,
         )
+        batch_op.create_index(batch_op.f("ix_submissions_decided_at_id"), ["decided_at", "id"], unique=False)
 
     op.create_table(
         "accounts",
