@@ -10,6 +10,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from fieldteller.account_openings.routes import router as account_openings_router
+from fieldteller.admin.app import create_admin_app
 from fieldteller.agents.routes import router as agents_router
 from fieldteller.approvals.routes import router as approvals_router
 from fieldteller.auth.dependencies import MAX_CONCURRENT_SIGN_IN_COUNT
@@ -79,6 +80,7 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/admin", create_admin_app(app))
     app.add_middleware(GZipMiddleware, minimum_size=1000, compresslevel=6)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTE_COUNT)
     return app

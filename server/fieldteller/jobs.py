@@ -4,6 +4,7 @@ from apscheduler.schedulers.background import BackgroundScheduler
 
 from fieldteller.auth.challenges import delete_expired_challenges
 from fieldteller.context import AppContext
+from fieldteller.imports.pending import delete_expired_imports
 from fieldteller.mail.outbox import send_pending_mail
 from fieldteller.pin.proofs import delete_expired_pin_proofs
 from fieldteller.rate_limits.service import delete_expired_attempts
@@ -15,6 +16,7 @@ def delete_expired_records(context: AppContext) -> None:
         delete_expired_challenges(db)
         delete_expired_pin_proofs(db)
         delete_expired_attempts(db)
+        delete_expired_imports(db)
 
 
 def create_scheduler(context: AppContext) -> BackgroundScheduler:

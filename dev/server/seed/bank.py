@@ -1,4 +1,4 @@
-"""Seeds the branding, branches and agents."""
+"""Seeds the branding, branches, agents and administrator."""
 
 from io import BytesIO
 
@@ -6,10 +6,13 @@ from PIL import Image, ImageDraw
 from sqlalchemy.orm import Session
 
 from dev.server.seed.logins import read_logins
+from fieldteller.administrators.schemas import AdministratorFields
+from fieldteller.administrators.service import create_administrator
 from fieldteller.agents.models import Agent, AgentRole
 from fieldteller.agents.service import add_agent
 from fieldteller.auth.hashing import hash_secret
 from fieldteller.bank.service import create_branch, get_bank, set_logo
+from fieldteller.clock import get_utc_now
 
 PRIMARY_COLOR = "#0F4C3A"
 HARBOUR_ROAD_STAFF = {"Faith Kamau", "Omar Said"}
@@ -24,6 +27,7 @@ def seed_bank(db: Session) -> AgentsByName:
     bank.primary_color = PRIMARY_COLOR
     bank.currency = "KES"
     bank.time_zone = "Africa/Nairobi"
+    bank.region_saved_at = bank.limits_saved_at = get_utc_now()
     set_logo(db, draw_logo())
 
     market_street = create_branch(db, "Market Street")
@@ -31,6 +35,8 @@ def seed_bank(db: Session) -> AgentsByName:
     agents = {}
     for login in read_logins():
         if login.role == "administrator":
+            fields = AdministratorFields(name=login.name, email=login.email)
+            create_administrator(db, fields, hash_secret(login.password))
             continue
         agent = Agent(
             name=login.name,

@@ -6,13 +6,14 @@ from dev.server.seed.bank import seed_bank
 from dev.server.seed.customers import seed_customers
 from dev.server.seed.submissions import seed_submissions
 from dev.server.seed.transactions import seed_transactions
+from fieldteller.administrators.models import Administrator
 from fieldteller.agents.models import Agent
 from fieldteller.context import AppContext
 
 
 def seed_empty_database(context: AppContext) -> None:
     with context.database.write() as db:
-        if db.scalar(select(exists().select_from(Agent))):
+        if any(db.scalar(select(exists().select_from(model))) for model in (Administrator, Agent)):
             return
         agents = seed_bank(db)
         seed_customers(db, agents)

@@ -21,8 +21,10 @@ MAX_UPLOAD_BODY_BYTE_COUNT = 2 * MAX_IMAGE_BYTE_COUNT
 class UploadRoute(APIRoute):
     """A route whose request body may hold an image."""
 
+    max_body_byte_count = MAX_UPLOAD_BODY_BYTE_COUNT
+
     async def handle(self, scope: Scope, receive: Receive, send: Send) -> None:
-        await RequestBodyLimitMiddleware(super().handle, MAX_UPLOAD_BODY_BYTE_COUNT)(scope, receive, send)
+        await RequestBodyLimitMiddleware(super().handle, self.max_body_byte_count)(scope, receive, send)
 
 
 router = APIRouter(prefix="/uploads", tags=["uploads"], route_class=UploadRoute)

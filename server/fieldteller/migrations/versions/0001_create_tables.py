@@ -236,6 +236,19 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "pending_imports",
+        sa.Column("id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),
+        sa.Column(
+            "administrator_id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False
+        ),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["administrator_id"], ["administrators.id"], name=op.f("fk_pending_imports_administrator_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_imports")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
         sa.Column(

@@ -1,0 +1,59 @@
+"""Pending submissions that no supervisor is allowed to decide."""
+
+from dataclasses import dataclass
+
+from sqlalchemy import func, or_, select
+from sqlalchemy.orm import Session, aliased
+
+from fieldteller.agents.models import Agent, AgentRole
+from fieldteller.approvals.queries import load_summaries
+from fieldteller.approvals.schemas import SubmissionSummary
+from fieldteller.bank.models import Branch
+from fieldteller.loans.models import LoanApplication
+from fieldteller.submissions.models import Submission, SubmissionStatus
+from fieldteller.submissions.queries import SELECT_SUBMISSION_FIELDS
+
+MAX_ROW_COUNT = 10
+
+_Supervisor = aliased(Agent)
+
+# The amount that an approval limit applies to, or 0 for a kind that has none.
+_LIMITED_AMOUNT = func.coalesce(
+    select(LoanApplication.amount_minor).where(LoanApplication.id == Submission.id).scalar_subquery(), 0
+)
+# Null when the branch has no active supervisor besides the submission's agent and requester.
+_HIGHEST_LIMIT = (
+    select(func.max(_Supervisor.approval_limit_minor))
+    .where(
+        or_(_Supervisor.branch_id == Branch.id, _Supervisor.id == Branch.covering_supervisor_id),
+        _Supervisor.role == AgentRole.SUPERVISOR,
+        _Supervisor.is_active,
+        _Supervisor.id.not_in([Submission.agent_id, Submission.requester_id]),
+    )
+    .scalar_subquery()
+)
+
+
+@dataclass(frozen=True)
+class UndecidableSubmissions:
+    total_count: int
+    # The oldest ones, each with the highest approval limit available to it.
+    items: list[tuple[SubmissionSummary, int | None]]
+
+
+def get_undecidable_submissions(db: Session) -> UndecidableSubmissions:
+    rows = db.execute(
+        SELECT_SUBMISSION_FIELDS.add_columns(
+            _HIGHEST_LIMIT.label("highest_limit_minor"), func.count().over().label("total_count")
+        )
+        .where(
+            # Listing every branch lets the database seek the index that starts with `branch_id`.
+            Submission.branch_id.in_(select(Branch.id).correlate(None)),
+            Submission.status == SubmissionStatus.SUBMITTED,
+            func.coalesce(_HIGHEST_LIMIT, -1) < _LIMITED_AMOUNT,
+        )
+        .order_by(Submission.created_at)
+        .limit(MAX_ROW_COUNT)
+    ).all()
+    items = list(zip(load_summaries(db, rows), (row.highest_limit_minor for row in rows), strict=True))
+    return UndecidableSubmissions(rows[0].total_count if rows else 0, items)
