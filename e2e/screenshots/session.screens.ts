@@ -13,6 +13,7 @@ test('unknown route', async ({ device, captureScreen }) => {
 test('inactivity warning', async ({ page, device, captureScreen }) => {
   await page.clock.install();
   await device.signIn(AGENT);
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
   await page.clock.fastForward('04:31');
   await expect(device.getText('Touch to stay signed in')).toBeVisible();
   await captureScreen('inactivity-warning');
