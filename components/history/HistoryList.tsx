@@ -1,4 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
@@ -55,6 +56,8 @@ export function HistoryList({ history }: { history: History }) {
   const { list } = history;
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [isAtTop, setIsAtTop] = useState(true);
+  // Beneath another screen the list may have no height, which counts as having reached its end.
+  const canLoadNextPage = useIsFocused() && list.hasNextPage && !list.nextPageError;
 
   function refreshList(): void {
     setIsRefreshing(true);
@@ -81,7 +84,7 @@ export function HistoryList({ history }: { history: History }) {
       getItemType={(item) => item.kind}
       ListHeaderComponent={<HistoryNotices history={history} />}
       ListFooterComponent={<ListFooter list={list} />}
-      onEndReached={list.hasNextPage && !list.nextPageError ? list.loadNextPage : undefined}
+      onEndReached={canLoadNextPage ? list.loadNextPage : undefined}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       // A new row appears at the top, and does not move the rows of someone who has scrolled.

@@ -47,7 +47,7 @@ export function useHistoryFilters() {
     chips,
     hasFilters: chips.length > 0 || filters.type !== null,
     queryFilters: createQueryFilters(scope, filters, getToday()),
-    setScope: setSelectedScope,
+    setScope: (nextScope: HistoryScope): void => setSelectedScope(nextScope),
     changeFilters: (changes: Partial<HistoryFilters>): void => setFilters({ ...filters, ...changes }),
     clearFilters: (): void => setFilters(NO_FILTERS),
   };
