@@ -1,11 +1,12 @@
 import { useState } from 'react';
 
+import { ReferenceButton, ReferenceField } from '@/components/collection/ReferenceInput';
 import { SelectedCustomerCard } from '@/components/customers/SelectedCustomerCard';
 import { PaymentScreen } from '@/components/payment/PaymentScreen';
 import { AmountField } from '@/components/ui/AmountField';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { TextField } from '@/components/ui/TextField';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useAgent } from '@/context/SessionContext';
 import { useCollectionBlocker } from '@/hooks/collection/useCollectionBlocker';
 import type { CollectionFlowState } from '@/hooks/collection/useCollectionFlow';
@@ -13,7 +14,6 @@ import { useLimitMessage } from '@/hooks/payment/useLimitMessage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useScreenSize } from '@/hooks/useScreenSize';
 import type { AccountSummary, CustomerSummary } from '@/lib/api/types';
-import { MAX_REFERENCE_LENGTH } from '@/lib/payments/reference';
 
 interface CollectionAmountStepProps {
   flow: CollectionFlowState;
@@ -35,21 +35,14 @@ export function CollectionAmountStep({ flow, customer, account }: CollectionAmou
     if (amountMinor) flow.reviewDraft({ customer, account, amountMinor, reference: reference.trim() });
   }
 
-  const referenceField = (
-    <TextField
-      isLabelHidden
-      label="Reference (optional)"
-      icon="create-outline"
-      value={reference}
-      onChangeText={flow.setReference}
-      maxLength={MAX_REFERENCE_LENGTH}
-      enterKeyHint="done"
-    />
-  );
+  const referenceProps = { value: reference, onChangeText: flow.setReference };
   const footer = (
     <>
       {blocker ? <Banner tone="danger" {...blocker} /> : null}
-      <Button label="Continue" isDisabled={Boolean(blocker ?? limitMessage)} onPress={reviewCollection} />
+      <ButtonRow>
+        {isShort ? <ReferenceButton {...referenceProps} /> : null}
+        <Button label="Continue" isDisabled={Boolean(blocker ?? limitMessage)} onPress={reviewCollection} />
+      </ButtonRow>
     </>
   );
 
@@ -64,10 +57,8 @@ export function CollectionAmountStep({ flow, customer, account }: CollectionAmou
         hint={`Up to ${formatAmount(transactionLimitMinor)} per collection`}
         error={isSubmitted && !amountMinor ? 'Enter the amount of cash.' : limitMessage}
       >
-        {isShort ? null : referenceField}
+        {isShort ? null : <ReferenceField {...referenceProps} />}
       </AmountField>
-      {/* On a short screen the keypad has priority over the optional field. */}
-      {isShort ? referenceField : null}
     </PaymentScreen>
   );
 }
