@@ -37,4 +37,6 @@ class Branch(Base):
 
     id: Mapped[PrimaryId]
     name: Mapped[str] = mapped_column(unique=True)
-    covering_supervisor_id: Mapped[Key | None] = mapped_column(ForeignKey("agents.id", use_alter=True))
+    covering_supervisor_id: Mapped[Key | None] = mapped_column(
+        ForeignKey("agents.id", use_alter=True), index=True
+    )

@@ -51,7 +51,7 @@ async def store_upload(context: AppContext, agent_id: str, upload_id: str, conte
 
 def reference_upload(db: Session, agent_id: str, url: str, field: str) -> str:
     """Exempt the agent's own upload from deletion and return its id. `field` names `url` in the request."""
-    upload_id = db.scalar(
+    upload_id: str | None = db.scalar(
         update(Upload)
         .where(Upload.id == get_upload_id(url), Upload.agent_id == agent_id)
         .values(is_referenced=True)

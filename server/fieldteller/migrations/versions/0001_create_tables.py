@@ -80,6 +80,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_branches")),
         sa.UniqueConstraint("name", name=op.f("uq_branches_name")),
     )
+    with op.batch_alter_table("branches", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_branches_covering_supervisor_id"), ["covering_supervisor_id"], unique=False
+        )
+
     op.create_table(
         "invitations",
         sa.Column("user_id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),

@@ -1,0 +1,166 @@
+from datetime import timedelta
+from io import BytesIO
+from uuid import uuid4
+
+import pytest
+import time_machine
+from PIL import ExifTags, Image
+
+from fieldteller.clock import get_utc_now
+from fieldteller.uploads.images import MAX_IMAGE_BYTE_COUNT
+from fieldteller.uploads.models import Upload
+from fieldteller.uploads.service import delete_unreferenced_uploads
+from tests.support.concurrency import run_concurrently
+from tests.support.submissions import (
+    approve_submission,
+    encode_image,
+    get_error,
+    post_upload,
+    submit_merchant,
+    submit_opening,
+    upload_photo,
+)
+
+
+def count_files(settings):
+    return len(list(settings.get_upload_directory().rglob("*.jpg")))
+
+
+def test_photo_is_served_as_uncacheable_jpeg(device):
+    response = device.get(upload_photo(device))
+
+    assert (response.headers["content-type"], response.headers["cache-control"]) == ("image/jpeg", "no-store")
+
+
+def test_supervisor_sees_photo_upright_and_without_exif(factory, device, account):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitudeRef: "S"}
+    url = post_upload(device, encode_image(Image.new("RGB", (40, 20)), exif=exif)).json()["url"]
+    submit_merchant(device, account, shopPhotoUrl=url)
+
+    image = Image.open(BytesIO(factory.create_supervisor_device().get(url).content))
+
+    assert (image.size, dict(image.getexif())) == ((20, 40), {})
+
+
+def test_text_file_named_jpg_is_refused(device):
+    assert get_error(post_upload(device, b"This is not a photo.")) == (415, "invalid_image")
+
+
+def test_file_of_exactly_10_megabytes_is_accepted(device):
+    assert post_upload(device, encode_image().ljust(MAX_IMAGE_BYTE_COUNT, b"\0")).status_code == 201
+
+
+def test_file_above_10_megabytes_is_refused(device):
+    content = encode_image().ljust(MAX_IMAGE_BYTE_COUNT + 1, b"\0")
+
+    assert get_error(post_upload(device, content)) == (413, "image_too_large")
+
+
+def test_image_above_40_megapixels_is_refused(device):
+    content = encode_image(Image.new("1", (8000, 5001)), "PNG")
+
+    assert get_error(post_upload(device, content)) == (413, "image_too_large")
+
+
+def test_request_without_file_is_refused(device):
+    assert get_error(device.post("/uploads")) == (422, "invalid_request")
+
+
+def test_upload_needs_token(client):
+    assert client.post("/uploads", files={"file": ("photo.jpg", encode_image())}).status_code == 401
+
+
+def test_concurrent_retries_store_one_file(settings, device):
+    upload_id = str(uuid4())
+
+    responses = run_concurrently(lambda _: post_upload(device, encode_image(), id=upload_id), range(3))
+
+    assert ({response.json()["url"] for response in responses}, count_files(settings)) == (
+        {f"/uploads/{upload_id}"},
+        1,
+    )
+
+
+def test_same_id_with_different_content_is_conflict(device):
+    upload_id = post_upload(device, encode_image()).json()["id"]
+
+    assert get_error(post_upload(device, encode_image(image_format="PNG"), id=upload_id)) == (
+        409,
+        "id_conflict",
+    )
+
+
+def test_same_id_from_another_agent_is_conflict(factory, device):
+    upload_id = post_upload(device, encode_image()).json()["id"]
+
+    assert get_error(post_upload(factory.create_device(), encode_image(), id=upload_id)) == (
+        409,
+        "id_conflict",
+    )
+
+
+def test_reading_photo_needs_token(client, device):
+    assert client.get(upload_photo(device)).status_code == 401
+
+
+def test_unreferenced_photo_is_hidden_from_supervisor(factory, device):
+    assert factory.create_supervisor_device().get(upload_photo(device)).status_code == 404
+
+
+def test_submitted_photo_is_hidden_from_another_agent(factory, device, account):
+    url = submit_merchant(device, account)["shopPhotoUrl"]
+
+    assert factory.create_device().get(url).status_code == 404
+
+
+def test_submitted_photo_is_hidden_from_supervisor_of_another_branch(factory, device, account):
+    url = submit_merchant(device, account)["shopPhotoUrl"]
+    supervisor = factory.create_supervisor_device(branch=factory.create_branch())
+
+    assert get_error(supervisor.get(url)) == (404, "not_found")
+
+
+def test_submitted_photo_is_visible_to_covering_supervisor(factory, device, account):
+    url = submit_merchant(device, account)["shopPhotoUrl"]
+    supervisor = factory.create_supervisor_device(branch=factory.create_branch())
+    factory.update_record(factory.default_branch, covering_supervisor_id=supervisor.agent.id)
+
+    assert supervisor.get(url).status_code == 200
+
+
+@pytest.mark.parametrize(("field", "expected_status_code"), [("photoUrl", 200), ("idFrontUrl", 404)])
+def test_branch_agent_sees_only_customer_photo_of_approved_opening(
+    factory, device, field, expected_status_code
+):
+    opening = submit_opening(device, factory.create_customer().id)
+    approve_submission(factory.create_supervisor_device(), opening)
+
+    assert factory.create_device().get(opening[field]).status_code == expected_status_code
+
+
+def test_customer_photo_is_hidden_from_another_branch(factory, device):
+    opening = submit_opening(device, factory.create_customer().id)
+    approve_submission(factory.create_supervisor_device(), opening)
+
+    assert factory.create_device(branch=factory.create_branch()).get(opening["photoUrl"]).status_code == 404
+
+
+@pytest.mark.parametrize(("age_hours", "expected_count"), [(23, 1), (25, 0)])
+def test_unreferenced_upload_is_deleted_after_one_day(factory, context, device, age_hours, expected_count):
+    upload_photo(device)
+
+    with time_machine.travel(get_utc_now() + timedelta(hours=age_hours)):
+        delete_unreferenced_uploads(context)
+
+    assert (factory.count_rows(Upload), count_files(context.settings)) == (expected_count, expected_count)
+
+
+def test_referenced_upload_is_kept(context, device, account):
+    url = submit_merchant(device, account)["shopPhotoUrl"]
+
+    with time_machine.travel(get_utc_now() + timedelta(days=2)):
+        delete_unreferenced_uploads(context)
+
+    assert device.get(url).status_code == 200
