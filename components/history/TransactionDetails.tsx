@@ -25,7 +25,7 @@ export function TransactionDetails({ transaction }: { transaction: Transaction }
         {fromAccount ? <DetailRow label="From account" value={formatAccountNumber(fromAccount)} /> : null}
         <DetailRow label="To account" value={formatAccountNumber(toAccount)} />
         {status === 'failed' ? null : (
-          <DetailRow label="Reached the bank" value={postedAt ? formatDateTime(postedAt) : 'Not yet'} />
+          <DetailRow label="Received" value={postedAt ? formatDateTime(postedAt) : 'Not yet'} />
         )}
         <DetailRow label="Business day" value={formatCalendarDate(transaction.businessDate)} />
         {type === 'collection' ? <DetailRow label="Location" value={formatLocation(transaction)} /> : null}
