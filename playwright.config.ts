@@ -6,6 +6,11 @@ const SCREENSHOT_VIEWPORTS = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
 ];
+const BACK_OFFICE_VIEWPORTS = [
+  { width: 768, height: 1024 },
+  { width: 1440, height: 900 },
+];
+const BACK_OFFICE_SCREENS = 'backOffice.screens.ts';
 
 // Workers load this file again and inherit the variable, so one run shares one output directory.
 process.env.E2E_RUN_ID ??= `${Date.now()}-${process.pid}`;
@@ -34,6 +39,13 @@ export default defineConfig({
       name: `screenshots-${viewport.width}`,
       testDir: 'e2e/screenshots',
       testMatch: '*.screens.ts',
+      testIgnore: BACK_OFFICE_SCREENS,
+      use: { viewport },
+    })),
+    ...BACK_OFFICE_VIEWPORTS.map((viewport) => ({
+      name: `screenshots-${viewport.width}`,
+      testDir: 'e2e/screenshots',
+      testMatch: BACK_OFFICE_SCREENS,
       use: { viewport },
     })),
   ],

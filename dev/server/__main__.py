@@ -21,6 +21,7 @@ def run_dev_server(
     host: str = "127.0.0.1",
     database_url: Annotated[str, typer.Option(help="Defaults to SQLite in the data directory.")] = "",
     workers: int = 1,
+    empty_bank: Annotated[bool, typer.Option(help="Seed only the administrator.")] = False,
     seed_only: Annotated[bool, typer.Option(help="Migrate and seed, then exit.")] = False,
 ) -> None:
     """Migrate the database, seed it when it is empty, and serve it."""
@@ -28,7 +29,7 @@ def run_dev_server(
     settings = create_dev_settings(data_directory, f"http://{host}:{port}", database_url)
     database = Database(settings.get_database_url())
     migrate_database(database)
-    seed_empty_database(AppContext(settings, database, FakeMailer(data_directory)))
+    seed_empty_database(AppContext(settings, database, FakeMailer(data_directory)), is_bank_empty=empty_bank)
     database.close()
     if seed_only:
         return

@@ -42,10 +42,27 @@ export class DevServer {
     return server;
   }
 
-  async start(): Promise<void> {
+  /** Starts a server whose database holds only the administrator. */
+  static async startEmpty(): Promise<DevServer> {
+    const dataDirectory = await mkdtemp(path.join(tmpdir(), 'fieldteller-server-'));
+    const server = new DevServer(await findFreePort(), dataDirectory);
+    await server.start(['--empty-bank']);
+    return server;
+  }
+
+  async start(extraArguments: string[] = []): Promise<void> {
     const childProcess = spawn(
       getPythonPath(),
-      ['-u', '-m', 'dev.server', '--port', String(this.port), '--data-directory', this.dataDirectory],
+      [
+        '-u',
+        '-m',
+        'dev.server',
+        '--port',
+        String(this.port),
+        '--data-directory',
+        this.dataDirectory,
+        ...extraArguments,
+      ],
       { cwd: PROJECT_ROOT },
     );
     this.childProcess = childProcess;

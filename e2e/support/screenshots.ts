@@ -14,7 +14,7 @@ const MAX_CAPTURE_COUNT = 10;
 async function saveStableScreenshot(page: Page, filePath: string): Promise<void> {
   let previousImage: Buffer | undefined;
   for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount += 1) {
-    const image = await page.screenshot({ path: filePath, animations: 'disabled' });
+    const image = await page.screenshot({ path: filePath, animations: 'disabled', fullPage: true });
     if (previousImage?.equals(image)) return;
     previousImage = image;
   }

@@ -1,4 +1,4 @@
-"""Seeds the branding, branches, agents and administrator."""
+"""Seeds the branding, branches and agents."""
 
 from io import BytesIO
 
@@ -6,8 +6,6 @@ from PIL import Image, ImageDraw
 from sqlalchemy.orm import Session
 
 from dev.server.seed.logins import read_logins
-from fieldteller.administrators.schemas import AdministratorFields
-from fieldteller.administrators.service import create_administrator
 from fieldteller.agents.models import Agent, AgentRole
 from fieldteller.agents.service import add_agent
 from fieldteller.auth.hashing import hash_secret
@@ -35,8 +33,6 @@ def seed_bank(db: Session) -> AgentsByName:
     agents = {}
     for login in read_logins():
         if login.role == "administrator":
-            fields = AdministratorFields(name=login.name, email=login.email)
-            create_administrator(db, fields, hash_secret(login.password))
             continue
         agent = Agent(
             name=login.name,

@@ -2,6 +2,7 @@
 
 from sqlalchemy import exists, select
 
+from dev.server.seed.administrators import seed_administrators
 from dev.server.seed.bank import seed_bank
 from dev.server.seed.customers import seed_customers
 from dev.server.seed.submissions import seed_submissions
@@ -11,9 +12,12 @@ from fieldteller.agents.models import Agent
 from fieldteller.context import AppContext
 
 
-def seed_empty_database(context: AppContext) -> None:
+def seed_empty_database(context: AppContext, *, is_bank_empty: bool = False) -> None:
     with context.database.write() as db:
         if any(db.scalar(select(exists().select_from(model))) for model in (Administrator, Agent)):
+            return
+        seed_administrators(db)
+        if is_bank_empty:
             return
         agents = seed_bank(db)
         seed_customers(db, agents)

@@ -4,6 +4,12 @@
   display: grid;
   grid-template-columns: 264px minmax(0, 1fr);
 }
+.shell::before {
+  grid-area: 1 / 1;
+  border-right: 1px solid var(--border);
+  background: var(--card);
+  content: '';
+}
 .skip-link {
   position: fixed;
   top: 8px;
@@ -23,8 +29,7 @@
   height: 100dvh;
   padding: 20px 16px 16px;
   overflow-y: auto;
-  border-right: 1px solid var(--border);
-  background: var(--card);
+  grid-area: 1 / 1;
 }
 .sidebar > .identity {
   padding-inline: 6px;
