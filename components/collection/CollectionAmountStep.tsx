@@ -14,6 +14,7 @@ import { useLimitMessage } from '@/hooks/payment/useLimitMessage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useScreenSize } from '@/hooks/useScreenSize';
 import type { AccountSummary, CustomerSummary } from '@/lib/api/types';
+import { formatReceiptNumber } from '@/lib/formatting';
 
 interface CollectionAmountStepProps {
   flow: CollectionFlowState;
@@ -22,7 +23,7 @@ interface CollectionAmountStepProps {
 }
 
 export function CollectionAmountStep({ flow, customer, account }: CollectionAmountStepProps) {
-  const { amountMinor, reference } = flow;
+  const { amountMinor, reference, original } = flow;
   const { transactionLimitMinor } = useAgent();
   const { formatAmount } = useFormatters();
   const { isShort } = useScreenSize();
@@ -35,6 +36,9 @@ export function CollectionAmountStep({ flow, customer, account }: CollectionAmou
     if (amountMinor) flow.reviewDraft({ customer, account, amountMinor, reference: reference.trim() });
   }
 
+  const hint = original
+    ? `Collecting again for receipt ${formatReceiptNumber(original.id)}`
+    : `Up to ${formatAmount(transactionLimitMinor)} per collection`;
   const referenceProps = { value: reference, onChangeText: flow.setReference };
   const footer = (
     <>
@@ -54,7 +58,7 @@ export function CollectionAmountStep({ flow, customer, account }: CollectionAmou
         label="Amount"
         value={amountMinor}
         onChange={flow.setAmountMinor}
-        hint={`Up to ${formatAmount(transactionLimitMinor)} per collection`}
+        hint={hint}
         error={isSubmitted && !amountMinor ? 'Enter the amount of cash.' : limitMessage}
       >
         {isShort ? null : <ReferenceField {...referenceProps} />}

@@ -1,12 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
+import { AuthenticatedPhoto } from '@/components/submissions/AuthenticatedPhoto';
 import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { colors, spacing } from '@/constants/theme';
+import { colors, radii, spacing } from '@/constants/theme';
 import { useAdapters } from '@/context/AdaptersContext';
 import type { CustomerSummary } from '@/lib/api/types';
 import { formatPhoneNumber, restorePlusSign } from '@/lib/formatting';
@@ -28,17 +29,21 @@ function CallButton({ phone }: { phone: string }) {
   );
 }
 
-export function CustomerIdentity({
-  customer,
-  branchName,
-}: {
+interface CustomerIdentityProps {
   customer: CustomerSummary;
   branchName?: string;
-}) {
+  photoUrl?: string | null;
+}
+
+export function CustomerIdentity({ customer, branchName, photoUrl }: CustomerIdentityProps) {
   return (
     <Card>
       <View style={styles.row}>
-        <Avatar name={customer.fullName} size={56} />
+        {photoUrl ? (
+          <AuthenticatedPhoto url={photoUrl} label={`Photo of ${customer.fullName}`} style={styles.photo} />
+        ) : (
+          <Avatar name={customer.fullName} size={56} />
+        )}
         <View style={styles.text}>
           <Text role="heading" variant="heading">
             {customer.fullName}
@@ -57,5 +62,6 @@ export function CustomerIdentity({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  photo: { width: 88, height: 88, borderRadius: radii.card },
   text: { flex: 1, gap: 2 },
 });

@@ -33,7 +33,11 @@ function RefreshNotice({ detail, error, onRetry }: Omit<CustomerOverviewProps, '
 export function CustomerOverview({ customer, detail, error, onRetry }: CustomerOverviewProps) {
   return (
     <>
-      <CustomerIdentity customer={customer} branchName={detail?.branchName} />
+      <CustomerIdentity
+        customer={customer}
+        branchName={detail?.branchName}
+        photoUrl={detail?.details?.photoUrl}
+      />
       <RefreshNotice detail={detail} error={error} onRetry={onRetry} />
       {isOtherBranchCustomer(customer) ? (
         <Banner
@@ -43,7 +47,7 @@ export function CustomerOverview({ customer, detail, error, onRetry }: CustomerO
         />
       ) : null}
       <CustomerAccounts customer={customer} balancesMinor={detail?.details?.balancesMinor} />
-      {detail ? <CustomerBusiness customerId={customer.id} /> : null}
+      {detail?.details ? <CustomerBusiness customerId={customer.id} /> : null}
       <CustomerActivity customer={customer} />
       {detail?.details ? (
         <CustomerPersonalDetails idNumber={detail.idNumber} details={detail.details} />

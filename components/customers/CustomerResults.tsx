@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import type { useCustomerSearch } from '@/hooks/customers/useCustomerSearch';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import type { CustomerSummary } from '@/lib/api/types';
 import { describeCustomer } from '@/lib/customers/accounts';
 import { formatCount } from '@/lib/formatting';
@@ -84,6 +85,7 @@ export function CustomerResults({
   hasQuery,
   onSelect,
 }: SearchProps & { onSelect(customer: CustomerSummary): void }) {
+  const { isNarrow } = useScreenSize();
   const { customers } = search;
   if (customers.length === 0) return <NoResults search={search} hasQuery={hasQuery} />;
 
@@ -97,6 +99,7 @@ export function CustomerResults({
             title={customer.fullName}
             subtitle={describeCustomer(customer)}
             leading={<Avatar name={customer.fullName} />}
+            hasChevron={!isNarrow}
             onPress={() => onSelect(customer)}
           />
         ))}

@@ -5,27 +5,34 @@ import { createTransaction } from '@/__tests__/support/factories';
 import { neverRespond, respondWithError } from '@/__tests__/support/httpStub';
 import { pressButton } from '@/__tests__/support/interactions';
 import { ACCOUNT, createCustomerDetail, CUSTOMER } from '@/__tests__/support/payments';
-import { advanceApp, renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
+import { renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
 
 const DETAIL_KEY = 'GET /customers/{id}';
 
-async function openCustomer({ stubs, ...options }: RenderAppOptions = {}) {
-  const app = await renderApp({
+function openCustomer({ stubs, ...options }: RenderAppOptions = {}) {
+  return renderApp({
     route: `/customers/${CUSTOMER.id}`,
     stubs: { [DETAIL_KEY]: createCustomerDetail(CUSTOMER), ...stubs },
     ...options,
   });
-  // The sections start their own requests once the customer has loaded.
-  await advanceApp();
-  return app;
 }
 
 describe('customer detail', () => {
   it('shows each account with its balance', async () => {
     await openCustomer();
 
-    expect(screen.getByText('1000 482 917')).toBeOnTheScreen();
+    expect(await screen.findByText('1000 482 917')).toBeOnTheScreen();
     expect(screen.getByText('KES 9,000.00')).toBeOnTheScreen();
+  });
+
+  it('shows the customer’s photo', async () => {
+    const detail = createCustomerDetail(CUSTOMER);
+
+    await openCustomer({
+      stubs: { [DETAIL_KEY]: { ...detail, details: { ...detail.details, photoUrl: '/uploads/1' } } },
+    });
+
+    expect(await screen.findByLabelText('Photo of Grace Wanjiru')).toBeOnTheScreen();
   });
 
   it('lists the customer’s recent transactions', async () => {
@@ -33,14 +40,14 @@ describe('customer detail', () => {
 
     const { http } = await openCustomer({ stubs: { 'GET /transactions': { items, nextCursor: null } } });
 
-    expect(screen.getByText('2,400.00')).toBeOnTheScreen();
+    expect(await screen.findByText('2,400.00')).toBeOnTheScreen();
     expect(http.getRequests('GET /transactions').map(({ query }) => query.customerId)).toContain(CUSTOMER.id);
   });
 
   it('does not show failed activity as empty', async () => {
     await openCustomer({ stubs: { 'GET /transactions': respondWithError(503, 'service_unavailable') } });
 
-    expect(screen.getByText('Activity could not be loaded')).toBeOnTheScreen();
+    expect(await screen.findByText('Activity could not be loaded')).toBeOnTheScreen();
   });
 
   it('dials the customer’s number in international form', async () => {
