@@ -1,14 +1,16 @@
 import { useWatch } from 'react-hook-form';
 
-import { DuplicateCustomerCard } from '@/components/accountOpening/DuplicateCustomerCard';
+import { DuplicateCustomer } from '@/components/accountOpening/DuplicateCustomer';
 import { SelectedCustomerCard } from '@/components/customers/SelectedCustomerCard';
 import { IdentifierField } from '@/components/forms/IdentifierField';
 import { StepScreen } from '@/components/forms/StepScreen';
 import { PermissionNotice } from '@/components/photos/PermissionNotice';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { PHOTO_SUBJECTS } from '@/components/photos/subjects';
+import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { type AccountOpening, useCustomerDuplicateCheck } from '@/hooks/forms/useAccountOpening';
+import { getFirstName } from '@/lib/formatting';
 import { CAMERA_DENIED_REASON } from '@/lib/photos/blockedReasons';
 import { ID_TYPE_LABELS } from '@/lib/submissions/labels';
 
@@ -25,7 +27,6 @@ export function IdentityStep({ opening }: { opening: AccountOpening }) {
   const { duplicate } = check;
 
   function getBlockedReason(): string | null {
-    if (duplicate) return 'Continue with this customer, or correct the number.';
     if (check.status === 'checking') return 'Checking this ID with the bank…';
     if (idFrontPhoto && idBackPhoto) return null;
     if (photos.camera.isDenied) return CAMERA_DENIED_REASON;
@@ -33,8 +34,15 @@ export function IdentityStep({ opening }: { opening: AccountOpening }) {
     return `Add a photo of the ${idFrontPhoto ? 'back' : 'front'} to continue.`;
   }
 
+  const duplicateFooter = duplicate ? (
+    <Button
+      label={`Continue with ${getFirstName(duplicate.fullName)}`}
+      onPress={() => opening.continueWithCustomer(duplicate)}
+    />
+  ) : undefined;
+
   return (
-    <StepScreen stepper={stepper} blockedReason={getBlockedReason()}>
+    <StepScreen stepper={stepper} blockedReason={getBlockedReason()} footer={duplicateFooter}>
       {existingCustomer ? (
         <SelectedCustomerCard
           customer={existingCustomer}
@@ -59,10 +67,7 @@ export function IdentityStep({ opening }: { opening: AccountOpening }) {
         </>
       )}
       {duplicate ? (
-        <DuplicateCustomerCard
-          customer={duplicate}
-          onContinue={() => opening.continueWithCustomer(duplicate)}
-        />
+        <DuplicateCustomer customer={duplicate} />
       ) : (
         <>
           <PermissionNotice kind="camera" permission={photos.camera} />

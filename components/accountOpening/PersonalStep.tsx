@@ -48,21 +48,19 @@ function PersonalFields({ opening: { form, isCorrection } }: { opening: AccountO
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('email')}
       />
-      <FormTextField
-        {...sharedProps}
-        name="email"
-        label="E-mail (optional)"
-        icon="mail-outline"
-        inputMode="email"
-        autoCapitalize="none"
-        enterKeyHint="done"
-        readOnly={isCorrection}
-        hint={
-          isCorrection
-            ? 'Only the back office can change the e-mail address.'
-            : 'The bank e-mails them a notice of each payment.'
-        }
-      />
+      {/* After registration, only the back office changes the e-mail address. */}
+      {isCorrection ? null : (
+        <FormTextField
+          {...sharedProps}
+          name="email"
+          label="E-mail (optional)"
+          icon="mail-outline"
+          inputMode="email"
+          autoCapitalize="none"
+          enterKeyHint="done"
+          hint="The bank e-mails them a notice of each payment."
+        />
+      )}
     </>
   );
 }

@@ -16,6 +16,8 @@ interface StepScreenProps {
   stepper: Stepper;
   /** Disables the main button and says why. */
   blockedReason?: string | null;
+  /** Replaces the main button; null removes it, for a list in which a tap chooses. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -29,7 +31,7 @@ function SubmitError({ error }: { error: Error }) {
       tone="warning"
       icon="cloud-offline-outline"
       title="No answer from the bank."
-      message="Everything is kept. Submit again; it can’t be sent twice."
+      message="Everything is kept. Submit again; it won’t be recorded twice."
     />
   );
 }
@@ -39,29 +41,37 @@ function getButtonLabel({ isReview, isEditing }: Stepper): string {
   return isEditing ? 'Back to review' : 'Continue';
 }
 
-/** One step of a stepper form: the step bar, the fields, and Continue or Submit. */
-export function StepScreen({ stepper, blockedReason, children }: StepScreenProps) {
-  const { title, stepIndex, stepLabels, isReview, rejectionReason, submission } = stepper;
+function StepFooter({ stepper, blockedReason }: Pick<StepScreenProps, 'stepper' | 'blockedReason'>) {
+  const { isReview, submission } = stepper;
   const isOnline = useIsOnline();
-  const offlineReason = isReview && !isOnline ? 'Connect to submit.' : null;
+  return (
+    <>
+      {isReview && isOnline && submission.error ? <SubmitError error={submission.error} /> : null}
+      <Button
+        label={getButtonLabel(stepper)}
+        isLoading={submission.isPending}
+        disabledReason={isReview && !isOnline ? 'Connect to submit.' : blockedReason}
+        onPress={stepper.completeStep}
+      />
+    </>
+  );
+}
 
+/** One step of a stepper form: the step bar, the fields, and Continue or Submit. */
+export function StepScreen({
+  stepper,
+  blockedReason,
+  footer = <StepFooter stepper={stepper} blockedReason={blockedReason} />,
+  children,
+}: StepScreenProps) {
+  const { title, stepIndex, stepLabels, rejectionReason, submission } = stepper;
   return (
     <Screen
       title={title}
       onBack={stepper.goBack}
       step={{ stepNumber: stepIndex + 1, stepCount: stepLabels.length, label: stepLabels[stepIndex] ?? '' }}
-      contentStyle={styles.content}
-      footer={
-        <>
-          {isReview && isOnline && submission.error ? <SubmitError error={submission.error} /> : null}
-          <Button
-            label={getButtonLabel(stepper)}
-            isLoading={submission.isPending}
-            disabledReason={offlineReason ?? blockedReason}
-            onPress={stepper.completeStep}
-          />
-        </>
-      }
+      contentStyle={footer ? styles.contentAboveFooter : null}
+      footer={footer}
     >
       <OfflineBanner message="What you enter is kept while you stay on this form." />
       {rejectionReason ? (
@@ -77,5 +87,5 @@ export function StepScreen({ stepper, blockedReason, children }: StepScreenProps
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.lg },
+  contentAboveFooter: { paddingBottom: spacing.lg },
 });

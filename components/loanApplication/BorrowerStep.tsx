@@ -5,6 +5,7 @@ import { MerchantPicker } from '@/components/loanApplication/MerchantPicker';
 import { AmountField } from '@/components/ui/AmountField';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { PickerField } from '@/components/ui/PickerField';
+import { Text } from '@/components/ui/Text';
 import type { LoanApplication } from '@/hooks/forms/useLoanApplication';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getMaxLoanMinor } from '@/lib/forms/loanApplication';
@@ -20,7 +21,8 @@ export function BorrowerStep({ application: { form, stepper } }: { application: 
 
   if (!merchant.field.value) {
     return (
-      <StepScreen stepper={stepper} blockedReason="Choose the merchant to continue.">
+      <StepScreen stepper={stepper} footer={null}>
+        <Text variant="label">Which business is the loan for?</Text>
         <MerchantPicker onSelect={merchant.field.onChange} />
       </StepScreen>
     );

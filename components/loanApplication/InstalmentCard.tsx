@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AmountText } from '@/components/ui/AmountText';
 import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
 import { QueryState } from '@/components/ui/QueryState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StatTile } from '@/components/ui/StatTile';
@@ -57,13 +58,20 @@ export function InstalmentCard({ terms }: { terms: LoanTerms | null }) {
       {terms ? (
         <Quote terms={terms} />
       ) : (
-        <Text color={colors.secondary}>Shown once the amount and term are valid.</Text>
+        <View style={styles.placeholder}>
+          <IconTile icon="calculator" tone="neutral" />
+          <Text variant="small" color={colors.secondary} align="center">
+            Enter an allowed amount and term to see it.
+          </Text>
+        </View>
       )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs },
+  // One height in every state keeps the fields below from moving while they are typed into.
+  card: { minHeight: 166, gap: spacing.xs },
+  placeholder: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   figures: { gap: spacing.sm },
 });

@@ -30,6 +30,8 @@ export function TermsStep({ application: { form, stepper } }: { application: Loa
 
   return (
     <StepScreen stepper={stepper}>
+      {/* Above the fields, so that the keyboard does not cover it. */}
+      <InstalmentCard terms={amountMinor && termMonths && isAllowed ? { amountMinor, termMonths } : null} />
       <AmountField
         label="Loan amount"
         value={amountMinor}
@@ -56,7 +58,6 @@ export function TermsStep({ application: { form, stepper } }: { application: Loa
           />
         ))}
       </WrapRow>
-      <InstalmentCard terms={amountMinor && termMonths && isAllowed ? { amountMinor, termMonths } : null} />
     </StepScreen>
   );
 }

@@ -65,12 +65,15 @@ function FoundPosition({ position, onUpdate }: { position: Position; onUpdate():
 export function LocationCard({ position, location: { isLocating, failure, locateShop } }: LocationCardProps) {
   if (failure) {
     return (
-      <RemedyCard {...FAILURE_NOTICES[failure]}>
-        <ButtonRow weights={[2, 3]}>
-          <Button label="Try again" size="small" variant="secondary" onPress={locateShop} />
-          {failure === 'noFix' ? null : <OpenSettingsButton />}
-        </ButtonRow>
-      </RemedyCard>
+      <>
+        {position ? <FoundPosition position={position} onUpdate={locateShop} /> : null}
+        <RemedyCard {...FAILURE_NOTICES[failure]}>
+          <ButtonRow weights={[2, 3]}>
+            <Button label="Try again" size="small" variant="secondary" onPress={locateShop} />
+            {failure === 'noFix' ? null : <OpenSettingsButton />}
+          </ButtonRow>
+        </RemedyCard>
+      </>
     );
   }
   if (position && !isLocating) return <FoundPosition position={position} onUpdate={locateShop} />;

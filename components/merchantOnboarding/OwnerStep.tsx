@@ -8,6 +8,7 @@ import { StepScreen } from '@/components/forms/StepScreen';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { type Option, OptionCards } from '@/components/ui/OptionCards';
+import { Text } from '@/components/ui/Text';
 import { useCustomer } from '@/hooks/customers/useCustomer';
 import type { MerchantOnboarding } from '@/hooks/forms/useMerchantOnboarding';
 import type { AccountSummary, CustomerSummary } from '@/lib/api/types';
@@ -57,7 +58,8 @@ export function OwnerStep({ onboarding: { form, stepper } }: { onboarding: Merch
 
   if (!owner) {
     return (
-      <StepScreen stepper={stepper} blockedReason="Choose the owner to continue.">
+      <StepScreen stepper={stepper} footer={null}>
+        <Text variant="label">Who owns the business?</Text>
         <CustomerPicker onSelect={changeOwner} />
       </StepScreen>
     );

@@ -13,7 +13,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
 import type { Photo } from '@/lib/adapters';
 
 interface CameraModalProps {
@@ -42,7 +41,6 @@ function PreviewButton({ label, isPrimary = false, onPress }: PreviewButtonProps
 /** The full-screen camera: take a photo, check it, then use or retake it. Mount it to open it. */
 export function CameraModal({ subject, onPhotoAccepted, onClose }: CameraModalProps) {
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   const [photo, setPhoto] = useState<Photo | null>(null);
   const retakePhoto = () => setPhoto(null);
 
@@ -50,7 +48,7 @@ export function CameraModal({ subject, onPhotoAccepted, onClose }: CameraModalPr
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      animationType="fade"
       aria-label={subject.name}
       onRequestClose={photo ? retakePhoto : onClose}
     >

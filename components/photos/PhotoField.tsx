@@ -25,7 +25,7 @@ interface PhotoFieldProps<Values extends FieldValues, Output> {
   photos: FormPhotos;
 }
 
-const FRAME_HEIGHT = 150;
+const FRAME_ASPECT_RATIO = 7 / 4;
 
 /** One required camera photo. While the camera is denied, an empty field gives way to the step's notice. */
 export function PhotoField<Values extends FieldValues, Output>({
@@ -92,12 +92,13 @@ export function PhotoField<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   frame: {
-    height: FRAME_HEIGHT,
+    width: '100%',
+    aspectRatio: FRAME_ASPECT_RATIO,
     overflow: 'hidden',
     borderRadius: radii.card,
     backgroundColor: colors.inset,
   },
-  emptyTile: { minHeight: FRAME_HEIGHT },
+  emptyTile: { minHeight: 150 },
   retakeButton: {
     position: 'absolute',
     right: spacing.sm,

@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     padding: 6,
   },
-  removeDisc: { backgroundColor: colors.card },
+  removeDisc: { borderWidth: 1, borderColor: colors.inputBorder, backgroundColor: colors.card },
 });

@@ -5,7 +5,7 @@ import { useApi } from '@/context/ServicesContext';
 import { type LoanTerms, quoteLoan } from '@/lib/api/applications';
 import type { Schemas } from '@/lib/api/types';
 
-export const QUOTE_DEBOUNCE_MS = 300;
+const QUOTE_DEBOUNCE_MS = 300;
 const STALE_TIME_MS = 60_000;
 
 /** The server's quote for exactly these terms; it has no data while they are being typed. */

@@ -1,15 +1,16 @@
-/** Input rules that the forms share. They mirror the server's, which has the last word. */
+/** Input rules that the forms share. They mirror the server's, which validates every request again. */
 import * as z from 'zod/mini';
 
 import { isValidCalendarDate } from '@/lib/dates';
 
-export const MIN_AGE_YEARS = 18;
+const MIN_AGE_YEARS = 18;
 const MAX_AGE_YEARS = 120;
 
 const DASHES = /[\u2010-\u2015\u2212]/g;
 // Phones wrap a number copied from Contacts in invisible text-direction marks.
 const FORMAT_CHARACTERS = /\p{Cf}/gu;
 const PHONE_CHARACTERS = /^[\d+()./\s-]*$/;
+const EMAIL = /^[^\s@,]+@([^\s@,.]+\.)+[^\s@,.]{2,}$/;
 const IDENTIFIER = /^[A-Z0-9/.]{4,34}$/;
 
 export const FIELD_MESSAGES = {
@@ -80,10 +81,10 @@ export function createDateOfBirthSchema(getToday: () => string) {
 
 /** A value that is null until the agent chooses it, and is required. */
 export function createChoiceSchema<Value extends NonNullable<unknown>>(emptyMessage: string) {
-  return z.custom<Value | null>().check(z.refine((value) => value !== null, emptyMessage)) as z.ZodMiniType<
-    Value,
-    Value | null
-  >;
+  return z.pipe(
+    z.custom<Value | null>(),
+    z.custom<Value>((value) => value !== null, emptyMessage),
+  );
 }
 
 export const phoneSchema = z.string().check(
@@ -95,10 +96,7 @@ export const phoneSchema = z.string().check(
 export const optionalEmailSchema = z.string().check(
   z.trim(),
   z.toLowerCase(),
-  z.refine(
-    (email) => email === '' || (z.regexes.unicodeEmail.test(email) && /@.+\.[^.]{2,}$/.test(email)),
-    'This doesn’t look like an e-mail address.',
-  ),
+  z.refine((email) => email === '' || EMAIL.test(email), 'This doesn’t look like an e-mail address.'),
 );
 
 /** The id of an entry in the form's upload queue. */

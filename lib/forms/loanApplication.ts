@@ -8,7 +8,7 @@ import type { FormDefinition } from '@/lib/forms/types';
 
 export const MIN_TERM_MONTHS = 3;
 export const MAX_TERM_MONTHS = 60;
-export const MAX_REVENUE_MULTIPLE = 12;
+const MAX_REVENUE_MULTIPLE = 12;
 export const MAX_DOCUMENT_COUNT = 10;
 
 export function getMaxLoanMinor(monthlyRevenueMinor: number): number {
@@ -29,7 +29,7 @@ export function isWithinRevenueLimit(values: {
   return !amountMinor || !monthlyRevenueMinor || amountMinor <= getMaxLoanMinor(monthlyRevenueMinor);
 }
 
-export const TERM_MESSAGE = `Enter ${MIN_TERM_MONTHS} to ${MAX_TERM_MONTHS} months.`;
+const TERM_MESSAGE = `Enter ${MIN_TERM_MONTHS} to ${MAX_TERM_MONTHS} months.`;
 
 function createAmountSchema(emptyMessage: string) {
   return z.pipe(
