@@ -7,7 +7,6 @@ from importlib.metadata import version
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from fieldteller.account_openings.routes import router as account_openings_router
 from fieldteller.admin.app import create_admin_app
@@ -28,6 +27,8 @@ from fieldteller.live.routes import router as live_router
 from fieldteller.loans.routes import router as loans_router
 from fieldteller.mail.mailer import Mailer
 from fieldteller.merchants.routes import router as merchants_router
+from fieldteller.middleware.body_limit import BodyLimitMiddleware
+from fieldteller.middleware.response_headers import ResponseHeadersMiddleware
 from fieldteller.pin.routes import router as pin_router
 from fieldteller.settings import Settings
 from fieldteller.transactions.routes import router as transactions_router
@@ -82,5 +83,6 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
         app.include_router(router)
     app.mount("/admin", create_admin_app(app))
     app.add_middleware(GZipMiddleware, minimum_size=1000, compresslevel=6)
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTE_COUNT)
+    app.add_middleware(BodyLimitMiddleware, max_byte_count=MAX_BODY_BYTE_COUNT)
+    app.add_middleware(ResponseHeadersMiddleware, is_https=settings.public_url.startswith("https://"))
     return app

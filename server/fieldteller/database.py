@@ -9,6 +9,7 @@ from sqlalchemy import URL, Connection, Engine, create_engine, event, make_url
 from sqlalchemy.orm import Session, sessionmaker
 
 BUSY_TIMEOUT_SECONDS = 10
+CONNECT_TIMEOUT_SECONDS = 5
 POOL_SIZE = 10
 
 
@@ -22,8 +23,8 @@ class Database:
     def __init__(self, database_url: str) -> None:
         url = make_url(database_url)
         self.is_sqlite = url.get_backend_name() == "sqlite"
+        self._sqlite_file = _SqliteFile(Path(url.database or "")) if self.is_sqlite else None
         if self.is_sqlite:
-            Path(url.database or "").parent.mkdir(parents=True, exist_ok=True)
             self.read_engine = _create_sqlite_engine(url, POOL_SIZE, "BEGIN")
             self.write_engine = _create_sqlite_engine(url, 1, "BEGIN IMMEDIATE")
         else:
@@ -34,18 +35,39 @@ class Database:
 
     @contextmanager
     def read(self) -> Iterator[Session]:
+        self._check_file()
         with self._create_read_session() as db:
             yield db
 
     @contextmanager
     def write(self) -> Iterator[Session]:
         """Commit when the block exits, or roll back when it raises."""
+        self._check_file()
         with self._create_write_session.begin() as db:
             yield db
 
     def close(self) -> None:
         self.read_engine.dispose()
         self.write_engine.dispose()
+
+    def _check_file(self) -> None:
+        if self._sqlite_file:
+            self._sqlite_file.check_identity()
+
+
+class _SqliteFile:
+    """In WAL mode, SQLite keeps committing to a deleted or replaced file, and those commits are lost."""
+
+    def __init__(self, path: Path) -> None:
+        if not path.exists():
+            path.parent.mkdir(parents=True, exist_ok=True)
+            path.touch(mode=0o600)
+        self._path = path.absolute()
+        self._inode = path.stat().st_ino
+
+    def check_identity(self) -> None:
+        if self._path.stat().st_ino != self._inode:
+            raise FileNotFoundError(f"{self._path} was replaced after it was opened")
 
 
 def _create_sqlite_engine(url: URL, pool_size: int, begin_statement: str) -> Engine:
@@ -76,5 +98,6 @@ def _create_postgresql_engine(url: URL) -> Engine:
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_pre_ping=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
         hide_parameters=True,
     )

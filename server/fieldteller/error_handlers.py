@@ -59,6 +59,10 @@ def register_error_handlers(app: FastAPI) -> None:
         logger.error("storage_unavailable", error_type=type(getattr(error, "orig", error)).__name__)
         return create_error_response(ApiError(ErrorCode.SERVICE_UNAVAILABLE, "storage is unavailable"))
 
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        return create_error_response(ApiError(ErrorCode.SERVICE_UNAVAILABLE, "unexpected server error"), 500)
+
 
 def _get_field_name(location: tuple[str | int, ...]) -> str:
     """Return the innermost field name, skipping list indexes."""

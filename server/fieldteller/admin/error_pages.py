@@ -19,6 +19,7 @@ TEXTS_BY_STATUS = {
     403: ("This form has expired", "Nothing was changed. Go back, reload the page and try again."),
     404: ("We can’t find that page", "Check the address, or start again from the overview."),
     409: ("Someone else just saved that", "Nothing was changed. Go back and reload the page to see it."),
+    413: ("That file is too large", "Nothing was changed. Go back and choose a smaller file."),
     500: ("Something went wrong", "Try again. If it keeps happening, tell the people who run this server."),
     503: ("The bank’s system is unavailable", "Try again shortly."),
 }
@@ -61,6 +62,7 @@ def register_error_pages(app: FastAPI) -> None:
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
+    @app.exception_handler(OSError)
     async def handle_storage_error(_request: Request, error: Exception) -> Response:
         logger.error("storage_unavailable", error_type=type(getattr(error, "orig", error)).__name__)
         return render_error_page(503)

@@ -38,10 +38,12 @@ def ignore_progress(_stage: str, _done_count: int, _total_count: int) -> None:
     pass
 
 
-def preview_import(database: Database, content: bytes) -> ImportReport:
+def preview_import(
+    database: Database, content: bytes, report_progress: ProgressCallback = ignore_progress
+) -> ImportReport:
     """Report what `import_customers` would do with a CSV or XLSX file."""
     report = ImportReport()
-    rows = _parse_file(database, content, report, ignore_progress)
+    rows = _parse_file(database, content, report, report_progress)
     with database.read() as db:
         plan_import(db, rows, report)
     return report

@@ -1,5 +1,6 @@
 """Runs the Alembic migrations that ship inside the package."""
 
+from functools import cache
 from importlib import import_module
 from pathlib import Path
 
@@ -30,7 +31,16 @@ def migrate_database(database: Database) -> None:
         command.upgrade(config, "head")
 
 
+@cache
+def list_revisions() -> tuple[str, ...]:
+    """Return the revisions of this version, newest first."""
+    return tuple(script.revision for script in ScriptDirectory(MIGRATIONS_DIRECTORY).walk_revisions())
+
+
+def get_stored_revision(database: Database) -> str | None:
+    with database.read() as db:
+        return MigrationContext.configure(db.connection()).get_current_revision()
+
+
 def is_schema_current(database: Database) -> bool:
-    with database.read_engine.connect() as connection:
-        current_revision = MigrationContext.configure(connection).get_current_revision()
-    return current_revision == ScriptDirectory(MIGRATIONS_DIRECTORY).get_current_head()
+    return get_stored_revision(database) == list_revisions()[0]

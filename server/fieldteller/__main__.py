@@ -1,0 +1,3 @@
+from fieldteller.cli import app
+
+app(prog_name="fieldteller")
