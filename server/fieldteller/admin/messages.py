@@ -70,6 +70,8 @@ _LABELS = {
     "daily_limit_exceeded": "Above the daily limit",
     "enrolment_revoked": "Signed before a PIN reset",
     "customer.imported": "Customers imported",
+    "submission.submitted": "Submission sent",
+    "agent.phone_lost": "Phone reported lost",
     "agent.pin_set": "Agent PIN set",
     "agent.pin_reset": "Agent PIN reset",
     "bank.region_updated": "Currency or time zone updated",

@@ -25,7 +25,7 @@ NAVIGATION = {
     ],
     "Bank": [
         Link("Import", "/admin/import", "cloud-upload"),
-        Link("Exports", "/admin/exports", "download"),
+        Link("Exports", "/admin/exports", "download-outline"),
         Link("Audit log", "/admin/audit", "document-text"),
         Link("Settings", "/admin/settings", "settings"),
     ],

@@ -1,5 +1,6 @@
-"""Pending submissions that no supervisor is allowed to decide."""
+"""Submissions as the back office sees them: by title, and those that no supervisor may decide."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 
 from sqlalchemy import func, or_, select
@@ -39,6 +40,11 @@ class UndecidableSubmissions:
     total_count: int
     # The oldest ones, each with the highest approval limit available to it.
     items: list[tuple[SubmissionSummary, int | None]]
+
+
+def get_submission_titles(db: Session, submission_ids: Collection[str | None]) -> dict[str, str]:
+    rows = db.execute(SELECT_SUBMISSION_FIELDS.where(Submission.id.in_(submission_ids))).all()
+    return {summary.id: summary.title for summary in load_summaries(db, rows)}
 
 
 def get_undecidable_submissions(db: Session) -> UndecidableSubmissions:

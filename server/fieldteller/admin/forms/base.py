@@ -27,10 +27,20 @@ AMOUNT_MESSAGES = {
     AmountErrorCode.TOO_LARGE: "That amount is too large.",
 }
 
-REQUIRED = InputRequired("Fill this in.")
-OPTIONAL = Optional()
-
 Choices = list[tuple[str, str]]
+
+
+class TextRequired(InputRequired):
+    """Unlike `InputRequired`, also rejects input that is only whitespace."""
+
+    def __call__(self, _form: Form, field: Field) -> None:
+        if not (field.raw_data and field.raw_data[0].strip()):
+            field.errors = []
+            raise StopValidation(self.message)
+
+
+REQUIRED = TextRequired("Fill this in.")
+OPTIONAL = Optional()
 
 
 class BaseForm(Form):

@@ -17,7 +17,7 @@ from fieldteller.schemas import Id
 from fieldteller.transactions.models import Transaction
 from fieldteller.transactions.queries import fetch_transaction_page
 
-RECENT_TRANSACTION_COUNT = 5
+RECENT_TRANSACTION_COUNT = 7
 
 router = APIRouter(prefix="/agents")
 

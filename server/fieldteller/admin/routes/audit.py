@@ -7,6 +7,7 @@ from fieldteller.administrators.service import list_administrators
 from fieldteller.agents.directory import list_agents
 from fieldteller.audit import queries
 from fieldteller.clock import get_day_end, get_day_start
+from fieldteller.reports.submissions import get_submission_titles
 
 router = APIRouter(prefix="/audit")
 
@@ -22,7 +23,8 @@ def list_audit_events(view: SignedInView) -> Response:
             if form.validate()
             else ([], None)
         )
-        names = queries.get_record_names(db, events)
+        submission_ids = [event.subject_id for event in events if event.action.startswith("submission.")]
+        names = queries.get_record_names(db, events) | get_submission_titles(db, submission_ids)
     return view.render("audit.html", form=form, events=events, next_cursor=next_cursor, names=names)
 
 

@@ -111,6 +111,7 @@ button {
   text-transform: uppercase;
 }
 .centred {
+  text-wrap: balance;
   text-align: center;
 }
 .number {

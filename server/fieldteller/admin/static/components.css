@@ -24,6 +24,7 @@ section.card {
   white-space: nowrap;
 }
 .card-footer {
+  margin-top: auto;
   padding: 12px var(--card-padding);
   border-top: 1px solid var(--border);
 }

@@ -155,7 +155,7 @@ legend {
 }
 .form-section {
   display: grid;
-  grid-template-columns: minmax(0, 280px) minmax(0, 560px);
+  grid-template-columns: minmax(0, 2fr) minmax(0, 4fr);
   gap: 16px 48px;
   padding: 24px var(--card-padding);
 }

@@ -62,6 +62,25 @@ progress::-moz-progress-bar {
   display: none;
 }
 
+.column-guide {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(230px, 1fr));
+  gap: 8px;
+  padding: 0 var(--card-padding) var(--card-padding);
+}
+.column-guide > div {
+  padding: 10px 14px;
+  border-radius: var(--radius-tile);
+  background: var(--background);
+}
+.column-guide dt {
+  font-weight: 600;
+}
+.column-guide dd {
+  color: var(--secondary);
+  font-size: 14px;
+}
+
 .branding {
   display: grid;
   grid-template-columns: minmax(0, 1fr) 340px;

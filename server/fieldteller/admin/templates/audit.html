@@ -23,7 +23,7 @@
 {% endmacro %}
 
 {% block content %}
-{% set icons = {"transaction": "swap-horizontal", "agent": "id-card", "administrator": "shield-checkmark", "customer": "people", "account": "wallet", "branch": "business", "bank": "settings", "export": "download"} %}
+{% set icons = {"transaction": "swap-horizontal", "agent": "id-card", "administrator": "shield-checkmark", "customer": "people", "account": "wallet", "branch": "business", "bank": "settings", "export": "download-outline"} %}
 {% set paths = {"transaction": "/admin/transactions/%s", "customer": "/admin/customers/%s", "agent": "/admin/agents/%s", "branch": "/admin/branches/%s", "account": "/admin/customers/accounts/%s/statement"} %}
 {{ ui.page_header("Audit log", "Every sign-in, posting, decision and change. Nobody can edit it.") }}
 {% call forms.filter_bar() %}

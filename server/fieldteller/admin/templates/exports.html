@@ -18,7 +18,7 @@
     {% for kind, icon_name, title, description in files %}
     <li>
       {{ ui.identity(ui.icon_tile(icon_name), title, description) }}
-      <button class="button button-secondary" formaction="/admin/exports/{{ kind }}.csv" aria-label="Download {{ kind }}">{{ ui.icon("download") }}Download</button>
+      <button class="button button-secondary" formaction="/admin/exports/{{ kind }}.csv" aria-label="Download {{ kind }}">{{ ui.icon("download-outline") }}Download</button>
     </li>
     {% endfor %}
   </ul>

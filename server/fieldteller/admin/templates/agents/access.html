@@ -28,8 +28,8 @@
     </li>
     {% endif %}
     <li>
-      {{ ui.identity(ui.icon_tile("phone-portrait"), "Phone", "Cut off a lost or stolen phone") }}
-      {% call forms.confirm_button("Phone lost", path ~ "/phone-lost", "Cut off %s’s phone?" % agent.name, "phone-portrait") %}
+      {{ ui.identity(ui.icon_tile("phone-portrait-outline"), "Phone", "Cut off a lost or stolen phone") }}
+      {% call forms.confirm_button("Phone lost", path ~ "/phone-lost", "Cut off %s’s phone?" % agent.name, "phone-portrait-outline") %}
         <p>This ends their sessions, voids their password and PIN, and stops the phone from recording collections.</p>
         <p>Last sync: <strong>{{ last_sync }}</strong>. Cash collected since then may not be recorded yet. If it arrives, it is listed as failed for a supervisor to follow up.</p>
         <p>No invitation is sent, since their mailbox may be on that phone.</p>

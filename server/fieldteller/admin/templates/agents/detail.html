@@ -20,7 +20,7 @@
 <div class="summary">
   {{ charts.today_card(chart) }}
   {{ ui.stat("sync", "Last sync", last_sync) }}
-  {{ ui.stat("phone-portrait", "Last sign-in", last_signed_in_at | time if last_signed_in_at else "Never") }}
+  {{ ui.stat("phone-portrait-outline", "Last sign-in", last_signed_in_at | time if last_signed_in_at else "Never") }}
 </div>
 <div class="columns">
   <div class="stack">

@@ -4,7 +4,7 @@
 {% block title %}{{ "Edit agent" if agent else "Invite an agent" }}{% endblock %}
 {% block content %}
 {% set back_path = "/admin/agents/" ~ agent.id if agent else "/admin/agents" %}
-{% set role_descriptions = {"agent": "Collects cash, transfers and sends applications.", "supervisor": "Also decides approvals and sees the whole branch."} %}
+{% set role_descriptions = {"agent": "Collects cash, transfers and sends applications.", "supervisor": "Also decides approvals and sees colleagues’ history."} %}
 {{ ui.page_header(self.title(), agent.name if agent else none, back_path) }}
 {% if form.branch_id.choices | length == 1 %}
 <section class="card">

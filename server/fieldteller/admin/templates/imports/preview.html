@@ -9,14 +9,13 @@
 {{ ui.step_bar(3, 2) }}
 {{ ui.banner("No problems in %s. Compare these totals with your core system: an import can’t be undone." % report.row_count | count_of("row"), "success") }}
 {% if fixes_currency and report.opening_balance_total_minor %}{{ ui.banner("Importing these balances fixes the bank’s currency as %s." % bank.currency, "warning") }}{% endif %}
-{% if report.ignored_headings %}{{ ui.banner("These columns are left out: %s." % report.ignored_headings | join(", ")) }}{% endif %}
 <div class="stats">
   {{ ui.stat("people", "New customers", "{:,}".format(report.new_customer_count)) }}
   {{ ui.stat("wallet", "New accounts", "{:,}".format(report.new_account_count), report.unchanged_account_count and "{:,} already imported".format(report.unchanged_account_count)) }}
   {{ ui.stat("cash", "Opening balances", report.opening_balance_total_minor | money) }}
 </div>
 <section class="card">
-  {{ ui.card_header("The first rows, as we read them") }}
+  {{ ui.card_header("The first rows, as we read them", report.ignored_headings and "These columns are left out: %s." % report.ignored_headings | join(", ")) }}
   {% call ui.table("First rows") %}
   <thead><tr><th>Customer</th><th>ID and date of birth</th><th>Branch</th><th>Account</th><th class="number">Balance, {{ bank.currency }}</th></tr></thead>
   <tbody>

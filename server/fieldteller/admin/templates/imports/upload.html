@@ -18,8 +18,8 @@
 {% call forms.post_form(form, "card form", enctype="multipart/form-data") %}
   {% call forms.section("Template", "One row for each account. Repeat a customer’s details on each of their rows.") %}
     <div class="inline">
-      {{ ui.link_button("Excel template", "/admin/import/template.xlsx", "download", "secondary") }}
-      {{ ui.link_button("CSV template", "/admin/import/template.csv", "download", "secondary") }}
+      {{ ui.link_button("Excel template", "/admin/import/template.xlsx", "download-outline", "secondary") }}
+      {{ ui.link_button("CSV template", "/admin/import/template.csv", "download-outline", "secondary") }}
     </div>
   {% endcall %}
   {% call forms.section("Your file", "You see a preview before anything is saved. Importing a file twice changes nothing.") %}
@@ -29,7 +29,7 @@
 {% endcall %}
 <section class="card">
   {{ ui.card_header("Columns", "They may be in any order.") }}
-  <dl class="details">
+  <dl class="column-guide">
     {% for column in columns %}
     {{ ui.detail(column.heading ~ ("" if column.is_required else " (optional)"), column.example) }}
     {% endfor %}

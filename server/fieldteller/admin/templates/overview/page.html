@@ -21,6 +21,8 @@
     </li>
     {% endfor %}
   </ul>
+  {% set idle_count = records.values() | rejectattr("id", "in", totals) | rejectattr("is_active", "false") | list | length %}
+  {% if idle_count %}<p class="card-footer note">{{ idle_count | count_of("other has", "others have") }} collected nothing yet.</p>{% endif %}
   {% else %}
   {{ ui.empty_state(icon_name, "Nothing collected yet today", "Totals appear as agents’ phones sync.", is_compact=true) }}
   {% endif %}

@@ -5,7 +5,7 @@
 {% block title %}Transactions{% endblock %}
 {% block content %}
 {% call ui.page_header("Transactions", "Every collection and transfer, newest first.") %}
-  {{ ui.link_button("Export", "/admin/exports", "download", "secondary") }}
+  {{ ui.link_button("Export", "/admin/exports", "download-outline", "secondary") }}
 {% endcall %}
 {% if transactions or request.query_params %}
 {% call forms.filter_bar() %}
