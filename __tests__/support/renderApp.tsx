@@ -36,6 +36,8 @@ export async function renderApp({
   const device = await startDevice(options);
   await prepare?.(device);
   renderRouter('./app', { initialUrl: route, wrapper: createWrapper(device) });
+  // In the first test of a file, the route mounts only once the fonts have loaded.
+  await advanceApp();
   await advanceApp();
   return device;
 }
