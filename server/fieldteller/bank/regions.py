@@ -12,7 +12,9 @@ _AREAS = ("Africa", "America", "Asia", "Atlantic", "Australia", "Europe", "India
 @cache
 def get_currency_names() -> dict[str, str]:
     """Return the English name of each currency that is legal tender, by ISO 4217 code."""
-    codes = {code for territory in Locale("en").territories for code in get_territory_currencies(territory)}
+    codes = {
+        code for territory in Locale("en").territories for code in get_territory_currencies(str(territory))
+    }
     return {code: get_currency_name(code, locale="en") for code in sorted(codes)}
 
 

@@ -10,7 +10,7 @@ from fieldteller.imports.pending import PENDING_IMPORT_LIFETIME
 from fieldteller.jobs import delete_expired_records
 from tests.support.back_office import Browser, add_administrator, get_field_errors, get_text
 
-ROW = "Naomi Wafula,+254711204518,Passport,K4471902,1986-04-17,4 Mill Lane,,Old Town,2000418826,Savings,1200.50,"
+ROW = "Joy Auma,+254711204518,Passport,K4471902,1986-04-17,4 Mill Lane,,Old Town,2000418826,Savings,1200.50,"
 
 
 @pytest.fixture(autouse=True)

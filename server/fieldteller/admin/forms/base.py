@@ -96,6 +96,8 @@ class ParseAs:
 class TextField(StringField):
     """`data` is stripped, and None when blank."""
 
+    data: Any
+
     def process_formdata(self, valuelist: list[str]) -> None:
         self.data = (valuelist[0].strip() or None) if valuelist else None
 
@@ -130,10 +132,12 @@ class AmountField(Field):
 
     widget = StringField.widget
 
-    def __init__(self, *args: Any, _form: BaseForm, **options: Any) -> None:
-        super().__init__(*args, _form=_form, render_kw={"inputmode": "decimal"}, **options)
-        self.currency = _form.bank.currency
-        self._minor_units = _form.bank.minor_units
+    def __init__(self, *args: Any, **options: Any) -> None:
+        super().__init__(*args, render_kw={"inputmode": "decimal"}, **options)
+        # WTForms passes the form under this name when it binds the field.
+        bank: Bank = options["_form"].bank
+        self.currency = bank.currency
+        self._minor_units = bank.minor_units
 
     def process_formdata(self, valuelist: list[str]) -> None:
         self.data = None
