@@ -15,6 +15,7 @@ from fieldteller.admin.messages import NOTICES
 from fieldteller.admin.templating import render_page
 from fieldteller.administrators.models import Administrator
 from fieldteller.administrators.sessions import authenticate_session
+from fieldteller.auth.dependencies import SIGN_IN_SLOT
 from fieldteller.bank.models import Bank
 from fieldteller.bank.service import get_bank
 from fieldteller.context import AppContext, Context
@@ -88,6 +89,10 @@ async def read_form_data(request: Request, context: Context) -> AsyncIterator[Fo
         if not session_token or not hmac.compare_digest(submitted_token.encode(), expected_token.encode()):
             raise ApiError(ErrorCode.FORBIDDEN, "csrf_token does not match the session cookie")
         yield form_data
+
+
+# The body is read first, so that a slow client cannot hold one of the few sign-in slots.
+SIGN_IN_DEPENDENCIES = [Depends(read_form_data), SIGN_IN_SLOT]
 
 
 def get_public_view(

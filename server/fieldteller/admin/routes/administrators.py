@@ -3,10 +3,9 @@ from fastapi import APIRouter, Response
 from fieldteller.admin import cookies
 from fieldteller.admin.forms.credentials import PasswordChangeForm
 from fieldteller.admin.forms.team import PersonForm
-from fieldteller.admin.views import FORM_METHODS, SignedInView
+from fieldteller.admin.views import FORM_METHODS, SIGN_IN_DEPENDENCIES, SignedInView
 from fieldteller.administrators import service
 from fieldteller.administrators.schemas import AdministratorFields
-from fieldteller.auth.dependencies import SIGN_IN_SLOT
 from fieldteller.context import ClientAddress
 from fieldteller.invitations.service import list_invited_user_ids
 from fieldteller.schemas import Id
@@ -34,7 +33,7 @@ def invite_administrator(view: SignedInView) -> Response:
     return view.render("administrators/form.html", form=form)
 
 
-@router.api_route("/password", methods=FORM_METHODS, dependencies=[SIGN_IN_SLOT])
+@router.api_route("/password", methods=FORM_METHODS, dependencies=SIGN_IN_DEPENDENCIES)
 def change_password(view: SignedInView, client_address: ClientAddress) -> Response:
     form = PasswordChangeForm(view.form_data, view.bank)
     if form.validate_submission():

@@ -1,15 +1,14 @@
 from fastapi import APIRouter, Response
 
 from fieldteller.admin.forms.credentials import NewPasswordForm
-from fieldteller.admin.views import FORM_METHODS, PublicView
+from fieldteller.admin.views import FORM_METHODS, SIGN_IN_DEPENDENCIES, PublicView
 from fieldteller.administrators.models import Administrator
-from fieldteller.auth.dependencies import SIGN_IN_SLOT
 from fieldteller.invitations import service
 
 router = APIRouter(prefix="/invitation")
 
 
-@router.api_route("", methods=FORM_METHODS, dependencies=[SIGN_IN_SLOT])
+@router.api_route("", methods=FORM_METHODS, dependencies=SIGN_IN_DEPENDENCIES)
 def accept_invitation(view: PublicView, token: str = "") -> Response:
     """Only the POST uses the link, because mail scanners open every address in a message."""
     with view.context.database.read() as db:

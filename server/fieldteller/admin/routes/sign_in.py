@@ -3,10 +3,9 @@ from pydantic import TypeAdapter, ValidationError
 
 from fieldteller.admin import cookies
 from fieldteller.admin.forms.credentials import CodeForm, SignInForm
-from fieldteller.admin.views import FORM_METHODS, PublicView, View
+from fieldteller.admin.views import FORM_METHODS, SIGN_IN_DEPENDENCIES, PublicView, View
 from fieldteller.administrators import sessions
 from fieldteller.auth import challenges
-from fieldteller.auth.dependencies import SIGN_IN_SLOT
 from fieldteller.auth.models import Audience
 from fieldteller.context import ClientAddress
 from fieldteller.errors import ApiError, ErrorCode
@@ -17,7 +16,7 @@ router = APIRouter()
 _ID_ADAPTER = TypeAdapter(Id)
 
 
-@router.api_route("/sign-in", methods=FORM_METHODS, dependencies=[SIGN_IN_SLOT])
+@router.api_route("/sign-in", methods=FORM_METHODS, dependencies=SIGN_IN_DEPENDENCIES)
 def start_sign_in(view: PublicView, client_address: ClientAddress) -> Response:
     form = SignInForm(view.form_data, view.bank)
     if form.validate_submission():
@@ -45,7 +44,7 @@ def complete_sign_in(view: PublicView) -> Response:
     return view.render("sign_in/code.html", form=form)
 
 
-@router.post("/sign-in/resend", dependencies=[SIGN_IN_SLOT])
+@router.post("/sign-in/resend", dependencies=SIGN_IN_DEPENDENCIES)
 def resend_code(view: PublicView) -> Response:
     form = CodeForm(None, view.bank)
     with form.catch_refusal():
