@@ -1,20 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { screen as routerScreen } from 'expo-router/testing-library';
-import { AppState, type AppStateStatus } from 'react-native';
 
+import { emitAppState } from '@/__tests__/support/appState';
 import { createCollectionInput } from '@/__tests__/support/factories';
 import { advanceApp, renderApp } from '@/__tests__/support/renderApp';
 
 const WARNING = 'Touch to stay signed in';
 const WARNING_DELAY_MS = 270_000;
-
-async function emitAppState(state: AppStateStatus) {
-  const listeners = jest.mocked(AppState.addEventListener).mock.calls.map(([, listener]) => listener);
-  act(() => listeners.forEach((listener) => listener(state)));
-  await advanceApp();
-}
-
-beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
 describe('inactivity', () => {
   it('warns at 4:30', async () => {
