@@ -188,57 +188,6 @@ tr:has(.row-link):hover,
   overflow-wrap: anywhere;
 }
 
-.table-scroll {
-  overflow-x: auto;
-  outline-offset: -2px;
-}
-table {
-  width: 100%;
-  border-collapse: collapse;
-}
-tr {
-  position: relative;
-}
-th,
-td {
-  padding: 11px 12px;
-}
-th {
-  color: var(--secondary);
-  font-size: 12px;
-  font-weight: 600;
-  letter-spacing: 1px;
-  text-align: left;
-  text-transform: uppercase;
-  white-space: nowrap;
-}
-td {
-  border-top: 1px solid var(--border);
-}
-:is(th, td):first-child {
-  padding-left: var(--card-padding);
-}
-:is(th, td):last-child {
-  padding-right: var(--card-padding);
-}
-td > .identity {
-  min-width: 180px;
-}
-.time {
-  color: var(--secondary);
-  font-size: 14px;
-  white-space: nowrap;
-}
-.wrap {
-  min-width: 140px;
-  overflow-wrap: anywhere;
-}
-.pagination {
-  display: flex;
-  justify-content: flex-end;
-  gap: 8px;
-}
-
 .empty {
   display: flex;
   flex: 1;

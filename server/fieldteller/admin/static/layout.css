@@ -134,9 +134,12 @@
   gap: 16px;
 }
 .stats {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(280px, 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: 16px;
+}
+.stats > * {
+  flex: 1 1 280px;
 }
 .summary {
   display: grid;
@@ -204,6 +207,9 @@
   }
   .content {
     padding: 24px 20px 40px;
+  }
+  .summary .hero {
+    grid-area: auto / 1 / auto / -1;
   }
   .columns {
     grid-template-columns: minmax(0, 1fr);

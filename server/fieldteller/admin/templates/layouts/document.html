@@ -5,7 +5,7 @@
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>{% block title %}{% endblock %} · {{ bank.name if bank is defined else "FieldTeller" }}</title>
   <link rel="icon" href="{{ '/branding/logo?v=' ~ bank.logo_hash if bank is defined and bank.logo_hash else '/admin/static/favicon.svg' }}">
-  {% for name in ["base", "layout", "components", "forms", "pages"] %}
+  {% for name in ["base", "layout", "components", "tables", "forms", "pages"] %}
   <link rel="stylesheet" href="/admin/static/{{ name }}.css">
   {% endfor %}
   <link rel="stylesheet" href="/admin/brand.css" id="brand-stylesheet">

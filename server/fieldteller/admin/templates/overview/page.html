@@ -36,7 +36,13 @@
 <div class="summary">
   {{ charts.today_card(chart) }}
   {{ ui.stat("id-card", "Agents collecting today", "%d of %d" % (agent_totals | length, agents.values() | selectattr("is_active") | list | length)) }}
-  {{ ui.stat("alert-circle", "Needs attention", "%s, %d stuck" % (failure_count | count_of("failed", "failed"), undecidable_submissions.total_count), tone="warning" if failure_count or undecidable_submissions.total_count else "brand") }}
+  {% set stuck_count = undecidable_submissions.total_count %}
+  {% set issues = [failure_count and failure_count | count_of("failed collection"), stuck_count and stuck_count | count_of("stuck submission")] | select | list %}
+  {% if issues %}
+  {{ ui.stat("alert-circle", "Needs attention", issues[0], issues[1:] and "and " ~ issues[1], "warning") }}
+  {% else %}
+  {{ ui.stat("checkmark-circle", "Needs attention", "Nothing") }}
+  {% endif %}
 </div>
 {{ charts.chart_card(chart) }}
 <div class="columns">
