@@ -11,7 +11,7 @@ export function DuplicateCustomer({ customer }: { customer: CustomerSummary }) {
         tone="warning"
         icon="people-outline"
         title="Already a customer."
-        message="Continue to open another account for them. If this is someone else, check the number."
+        message="Continue to open an account for them. If this is someone else, check the number."
       />
     </>
   );

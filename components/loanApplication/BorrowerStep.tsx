@@ -21,7 +21,8 @@ export function BorrowerStep({ application: { form, stepper } }: { application: 
 
   if (!merchant.field.value) {
     return (
-      <StepScreen stepper={stepper} footer={null}>
+      // The key resets the scroll position when the list gives way to the fields.
+      <StepScreen key="picker" stepper={stepper} footer={null}>
         <Text variant="label">Which business is the loan for?</Text>
         <MerchantPicker onSelect={merchant.field.onChange} />
       </StepScreen>

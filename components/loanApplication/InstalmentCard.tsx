@@ -61,7 +61,7 @@ export function InstalmentCard({ terms }: { terms: LoanTerms | null }) {
         <View style={styles.placeholder}>
           <IconTile icon="calculator" tone="neutral" />
           <Text variant="small" color={colors.secondary} align="center">
-            Enter an allowed amount and term to see it.
+            Shown for a valid amount and term
           </Text>
         </View>
       )}

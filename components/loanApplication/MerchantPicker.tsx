@@ -23,7 +23,7 @@ function NoMerchants({ isSearch }: { isSearch: boolean }) {
           ? 'Check the spelling, or onboard the business first.'
           : 'A loan is for a merchant of your branch. Onboard the business first.'
       }
-      action={{ label: 'Onboard merchant', onPress: () => router.replace('/onboard-merchant') }}
+      action={{ label: 'Onboard merchant', onPress: () => router.push('/onboard-merchant') }}
     />
   );
 }

@@ -58,7 +58,8 @@ export function OwnerStep({ onboarding: { form, stepper } }: { onboarding: Merch
 
   if (!owner) {
     return (
-      <StepScreen stepper={stepper} footer={null}>
+      // The key resets the scroll position when the list gives way to the fields.
+      <StepScreen key="picker" stepper={stepper} footer={null}>
         <Text variant="label">Who owns the business?</Text>
         <CustomerPicker onSelect={changeOwner} />
       </StepScreen>

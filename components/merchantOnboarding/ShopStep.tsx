@@ -17,7 +17,7 @@ export function ShopStep({ onboarding: { form, stepper, photos } }: { onboarding
   const location = useShopLocation(field.value, field.onChange);
 
   function getBlockedReason(): string | null {
-    if (!field.value && location.failure) return 'A merchant can’t be submitted without its location.';
+    if (!field.value && location.failure) return 'The shop’s location is needed to continue.';
     if (!shopPhoto)
       return photos.camera.isDenied ? CAMERA_DENIED_REASON : 'Add a photo of the shop to continue.';
     return field.value ? null : 'Waiting for the location…';

@@ -16,10 +16,10 @@ export const PHOTO_SUBJECTS = {
   idBack: { name: 'Back of the ID', hint: ID_HINT, aspectRatio: ID_CARD_ASPECT_RATIO },
   customer: {
     name: 'Customer photo',
-    hint: 'Facing you, in good light, with no hat or glasses',
+    hint: 'Face the camera, in good light',
     aspectRatio: 3 / 4,
     isOval: true,
   },
-  shop: { name: 'Shop photo', hint: 'Stand back, so the sign and the entrance show', aspectRatio: 4 / 3 },
+  shop: { name: 'Shop photo', hint: 'Include the sign and the entrance', aspectRatio: 4 / 3 },
   document: { name: 'Loan document', hint: 'One page at a time, flat and sharp', aspectRatio: 210 / 297 },
 } satisfies Record<string, PhotoSubject>;

@@ -59,14 +59,15 @@ export function useStepperForm<Values extends FieldValues, Output>({
   const openStep = (index: number) => setCurrentStep({ stepIndex: index, isEditing: false });
   const editStep = (index: number) => setCurrentStep({ stepIndex: index, isEditing: true });
 
+  // React Hook Form revalidates on change only after a submit, and leaving a step is not one.
   useEffect(() => {
-    const subscription = form.watch(() => {
+    function revalidateInvalidFields(): void {
       const invalidFields = steps
         .flatMap((step) => step.fields)
         .filter((name) => form.getFieldState(name).invalid);
       if (invalidFields.length > 0) void form.trigger(invalidFields);
-    });
-    return () => subscription.unsubscribe();
+    }
+    return form.subscribe({ formState: { values: true }, callback: revalidateInvalidFields });
   }, [form, steps]);
 
   /** Returns whether any step has an error. */

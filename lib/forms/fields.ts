@@ -9,6 +9,7 @@ const MAX_AGE_YEARS = 120;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 // Phones wrap a number copied from Contacts in invisible text-direction marks.
 const FORMAT_CHARACTERS = /\p{Cf}/gu;
+const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
 const PHONE_CHARACTERS = /^[\d+()./\s-]*$/;
 const EMAIL = /^[^\s@,]+@([^\s@,.]+\.)+[^\s@,.]{2,}$/;
 const IDENTIFIER = /^[A-Z0-9/.]{4,34}$/;
@@ -22,7 +23,12 @@ export const FIELD_MESSAGES = {
 };
 
 function foldToAscii(text: string): string {
-  return text.normalize('NFKD').replace(/\p{M}/gu, '').replace(FORMAT_CHARACTERS, '').replace(DASHES, '-');
+  return text
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .replace(FORMAT_CHARACTERS, '')
+    .replace(DASHES, '-')
+    .replace(ARABIC_INDIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
 }
 
 /** Returns an ID or registration number in upper case, without spaces or hyphens. */

@@ -187,7 +187,7 @@ describe('Review', () => {
 
     await pressButton(/Repayment schedule/);
 
-    expect(screen.getByText('11,053.81')).toBeOnTheScreen();
+    expect(screen.getByText(/11,053\.81/)).toBeOnTheScreen();
   });
 
   it('sends the agent to the amount when an edited revenue no longer allows it', async () => {

@@ -27,7 +27,7 @@ describe('getDateOfBirthError', () => {
 });
 
 describe('phoneSchema', () => {
-  it.each(['+254 700 000 123', '(254) 700-000.123', '\u202A+254\u00A0700\u2011000123\u202C'])(
+  it.each(['+254 700 000 123', '(254) 700-000.123', '٢٥٤٧٠٠٠٠٠١٢٣', '\u202A+254\u00A0700\u2011000123\u202C'])(
     'reduces %j to digits',
     (phone) => expect(phoneSchema.parse(phone)).toBe('254700000123'),
   );
