@@ -52,6 +52,11 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   already_decided: 'This has already been decided.',
   own_submission: 'This is your own submission, so another supervisor has to decide it.',
   approval_limit_exceeded: 'This is above your approval limit.',
+  request_already_open: 'An earlier request is still waiting for a supervisor.',
+  exceeds_cash_on_hand: 'This is more than the cash on hand.',
+  not_reversible: 'This transaction has failed or was already reversed.',
+  reversal_would_overdraw: 'The account no longer holds enough money to reverse this.',
+  cash_already_settled: 'This cash was already collected again or returned.',
   merchant_not_approved: 'The merchant has to be approved before its loan.',
 };
 

@@ -15,6 +15,7 @@ from fieldteller.approvals.routes import router as approvals_router
 from fieldteller.auth.dependencies import MAX_CONCURRENT_SIGN_IN_COUNT
 from fieldteller.auth.routes import router as auth_router
 from fieldteller.bank.routes import router as bank_router
+from fieldteller.cash.routes import router as cash_router
 from fieldteller.context import AppContext
 from fieldteller.customers.routes import router as customers_router
 from fieldteller.database import Database
@@ -48,6 +49,7 @@ ROUTERS = [
     merchants_router,
     loans_router,
     approvals_router,
+    cash_router,
     live_router,
     health_router,
 ]

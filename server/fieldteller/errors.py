@@ -52,6 +52,12 @@ class ErrorCode(StrEnum):
     OWN_SUBMISSION = auto()
     APPROVAL_LIMIT_EXCEEDED = auto()
     MERCHANT_NOT_APPROVED = auto()
+    # Handovers, reversals and cash returns
+    REQUEST_ALREADY_OPEN = auto()
+    EXCEEDS_CASH_ON_HAND = auto()
+    NOT_REVERSIBLE = auto()
+    REVERSAL_WOULD_OVERDRAW = auto()
+    CASH_ALREADY_SETTLED = auto()
 
 
 DEFAULT_STATUS_CODE = 422
@@ -75,6 +81,7 @@ STATUS_CODES = {
     ErrorCode.DUPLICATE_MERCHANT: 409,
     ErrorCode.ALREADY_CORRECTED: 409,
     ErrorCode.ALREADY_DECIDED: 409,
+    ErrorCode.REQUEST_ALREADY_OPEN: 409,
     ErrorCode.PAYLOAD_TOO_LARGE: 413,
     ErrorCode.IMAGE_TOO_LARGE: 413,
     ErrorCode.INVALID_IMAGE: 415,

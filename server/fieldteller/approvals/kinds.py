@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 from fieldteller.account_openings import service as account_openings
 from fieldteller.agents.schemas import Profile
 from fieldteller.approvals.schemas import SubmissionDetail
+from fieldteller.cash import handovers, returns, reversals
 from fieldteller.errors import ApiError
 from fieldteller.loans import service as loans
 from fieldteller.merchants import service as merchants
@@ -45,5 +46,24 @@ FUNCTIONS_BY_KIND = {
         select_summaries=merchants.select_summaries,
         load_detail=merchants.load_detail,
         apply_rejection=merchants.release_registration_no,
+    ),
+    SubmissionKind.HANDOVER: KindFunctions(
+        select_summaries=handovers.select_summaries,
+        load_detail=handovers.load_detail,
+        list_blockers=handovers.list_blockers,
+        apply_approval=handovers.post_handover,
+        apply_rejection=handovers.record_counted_amount,
+    ),
+    SubmissionKind.REVERSAL: KindFunctions(
+        select_summaries=reversals.select_summaries,
+        load_detail=reversals.load_detail,
+        list_blockers=reversals.list_blockers,
+        apply_approval=reversals.post_reversal,
+    ),
+    SubmissionKind.CASH_RETURN: KindFunctions(
+        select_summaries=returns.select_summaries,
+        load_detail=returns.load_detail,
+        list_blockers=returns.list_blockers,
+        apply_approval=returns.settle_owed_cash,
     ),
 }

@@ -3,6 +3,7 @@ from typing import Annotated
 from pydantic import Field
 
 from fieldteller.account_openings.schemas import AccountOpeningDetail
+from fieldteller.cash.schemas import CashReturnDetail, HandoverDetail, ReversalDetail
 from fieldteller.errors import ErrorBody
 from fieldteller.loans.schemas import LoanDetail
 from fieldteller.merchants.schemas import MerchantDetail
@@ -11,7 +12,10 @@ from fieldteller.schemas import ApiModel
 from fieldteller.submissions.models import SubmissionKind, SubmissionStatus
 from fieldteller.submissions.schemas import SubmissionFields
 
-SubmissionDetail = Annotated[LoanDetail | AccountOpeningDetail | MerchantDetail, Field(discriminator="kind")]
+SubmissionDetail = Annotated[
+    LoanDetail | AccountOpeningDetail | MerchantDetail | HandoverDetail | ReversalDetail | CashReturnDetail,
+    Field(discriminator="kind"),
+]
 
 
 class SubmissionSummary(SubmissionFields):

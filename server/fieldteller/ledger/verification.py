@@ -19,7 +19,9 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
+from fieldteller.cash.models import Handover
 from fieldteller.ledger.models import JournalKind, LedgerAccount, LedgerEntry
+from fieldteller.submissions.models import Submission, SubmissionStatus
 from fieldteller.transactions.models import Transaction, TransactionStatus
 
 MAX_PROBLEM_COUNT_PER_CHECK = 100
@@ -102,6 +104,14 @@ def _select_expected_entries() -> list[EntrySelect]:
             debit_account_id=Transaction.to_account_id,
             credit_account_id=payer_account_id,
             amount_minor=Transaction.amount_minor,
+        ),
+        *_select_entry_pair(
+            (Submission.id == Handover.id) & (Submission.status == SubmissionStatus.APPROVED),
+            kind=literal(JournalKind.HANDOVER.value),
+            source_id=Handover.id,
+            debit_account_id=Submission.branch_id,
+            credit_account_id=Submission.agent_id,
+            amount_minor=Handover.amount_minor,
         ),
     ]
 

@@ -12,6 +12,9 @@ class SubmissionKind(StrEnum):
     LOAN = auto()
     ACCOUNT_OPENING = auto()
     MERCHANT = auto()
+    HANDOVER = auto()
+    REVERSAL = auto()
+    CASH_RETURN = auto()
 
 
 class SubmissionStatus(StrEnum):

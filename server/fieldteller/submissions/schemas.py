@@ -4,7 +4,7 @@ from typing import Annotated
 
 from pydantic import Field, StringConstraints
 
-from fieldteller.schemas import ApiModel, Id, Token, UserText
+from fieldteller.schemas import MAX_AMOUNT_MINOR, ApiModel, Id, Token, UserText
 from fieldteller.submissions.models import SubmissionKind, SubmissionStatus
 
 Reason = Annotated[UserText, StringConstraints(max_length=500)]
@@ -47,6 +47,9 @@ class Decision(StrEnum):
 class DecisionFields(ApiModel):
     decision: Decision
     reason: Reason | None = Field(default=None, description="Required for a rejection.")
+    counted_amount_minor: int | None = Field(
+        default=None, strict=True, ge=0, le=MAX_AMOUNT_MINOR, description="Required to reject a handover."
+    )
 
 
 class DecisionRequest(DecisionFields):

@@ -41,7 +41,11 @@ _LOCK_SIGNERS = (
     .with_for_update(of=Agent, key_share=True)
 )
 _SELECT_SESSIONS = select(
-    AgentSession.id, AgentSession.agent_id, AgentSession.created_at, AgentSession.ends_at
+    AgentSession.id,
+    AgentSession.agent_id,
+    AgentSession.created_at,
+    AgentSession.ends_at,
+    AgentSession.pin_failure_count,
 ).where(_match_ids(AgentSession.id))
 _SELECT_ACCOUNTS = select(Account.id, Account.customer_id, Account.status).where(_match_ids(Account.id))
 _SELECT_TRANSACTIONS = select(Transaction.__table__).where(_match_ids(Transaction.id))
@@ -60,7 +64,10 @@ class CollectionLookups:
 def load_collection_lookups(db: Session, requests: Sequence[CollectionRequest]) -> CollectionLookups:
     """Lock the signing agents first, so that the stored transactions and totals cannot change."""
     signers = _fetch_by_id(db, _LOCK_SIGNERS, (request.enrolment_id for request in requests))
-    stored = _fetch_by_id(db, _SELECT_TRANSACTIONS, (request.id for request in requests))
+    original_ids = [
+        request.original_transaction_id for request in requests if request.original_transaction_id
+    ]
+    stored = _fetch_by_id(db, _SELECT_TRANSACTIONS, [*(request.id for request in requests), *original_ids])
     return CollectionLookups(
         signers=signers,
         sessions=_fetch_by_id(db, _SELECT_SESSIONS, (request.session_id for request in requests)),

@@ -1,18 +1,26 @@
 """Posts signed collections. The single route, the batch route and the receipt page all call this."""
 
 from collections.abc import Sequence
+from dataclasses import dataclass, field
 from datetime import date, datetime
 from typing import Any
 
+from sqlalchemy import update
 from sqlalchemy.orm import Session
 
+from fieldteller.auth.models import AgentSession
 from fieldteller.clock import get_business_date
 from fieldteller.customers.models import AccountStatus
 from fieldteller.errors import ErrorCode
 from fieldteller.settings import Settings
 from fieldteller.transactions.collection_lookups import AnyRow, CollectionLookups, load_collection_lookups
 from fieldteller.transactions.limits import find_limit_error, get_daily_total
-from fieldteller.transactions.models import TransactionStatus, TransactionType
+from fieldteller.transactions.models import Transaction, TransactionStatus, TransactionType
+from fieldteller.transactions.recollections import (
+    can_collect_again,
+    link_recollection,
+    store_recollection_links,
+)
 from fieldteller.transactions.rows import (
     TransactionRow,
     get_posted_at,
@@ -22,8 +30,15 @@ from fieldteller.transactions.rows import (
 from fieldteller.transactions.schemas import CollectionOutcome, CollectionRequest, CollectionResult
 from fieldteller.transactions.signatures import get_signed_fields, verify_signature
 
-# Posted amounts by agent id and business date.
-DailyTotals = dict[tuple[str, date], int]
+
+@dataclass
+class _PendingChanges:
+    """The effect of the requests so far, which later requests of the same call must see."""
+
+    new_rows: list[TransactionRow] = field(default_factory=list)
+    linked_originals: list[TransactionRow] = field(default_factory=list)
+    # Posted amounts by agent id and business date.
+    daily_totals: dict[tuple[str, date], int] = field(default_factory=dict)
 
 
 def post_collections(
@@ -33,6 +48,7 @@ def post_collections(
     now: datetime,
     *,
     required_agent_id: str | None = None,
+    is_from_receipt: bool = False,
 ) -> list[CollectionResult]:
     """Return one result for each request, in order.
 
@@ -40,19 +56,23 @@ def post_collections(
     refuses it. With `required_agent_id`, a collection that another agent signed is not authentic.
     """
     lookups = load_collection_lookups(db, requests)
-    daily_totals: DailyTotals = {}
-    new_rows = []
+    changes = _PendingChanges()
     results = []
     for request in requests:
         if error_code := _find_request_error(settings, request, lookups, required_agent_id):
             results.append(CollectionResult(id=request.id, transaction=None, error_code=error_code))
             continue
-        if request.id not in lookups.transactions:
-            lookups.transactions[request.id] = _create_row(db, request, lookups, daily_totals, now)
-            new_rows.append(lookups.transactions[request.id])
-        outcome = _create_outcome(lookups.transactions[request.id])
-        results.append(CollectionResult(id=request.id, transaction=outcome, error_code=None))
-    store_transactions(db, new_rows, now)
+        row = lookups.transactions.get(request.id)
+        if row is None:
+            row = {**_create_row(db, request, lookups, changes, now), "is_awaiting_device": is_from_receipt}
+            lookups.transactions[request.id] = row
+            changes.new_rows.append(row)
+        elif row["is_awaiting_device"] and not is_from_receipt:
+            _store_unsigned_fields(db, request)
+        results.append(CollectionResult(id=request.id, transaction=_create_outcome(row), error_code=None))
+    store_transactions(db, changes.new_rows, now)
+    store_recollection_links(db, changes.linked_originals)
+    _reset_pin_failures(db, changes.new_rows, lookups)
     return results
 
 
@@ -78,10 +98,10 @@ def _create_row(
     db: Session,
     request: CollectionRequest,
     lookups: CollectionLookups,
-    daily_totals: DailyTotals,
+    changes: _PendingChanges,
     now: datetime,
 ) -> dict[str, Any]:
-    """Apply the business rules, and add a posted amount to `daily_totals`."""
+    """Apply the business rules, and add their effect to `changes`."""
     signer = lookups.signers[request.enrolment_id]
     account = lookups.accounts[request.account_id]
     created_at = _clamp_time(
@@ -89,11 +109,19 @@ def _create_row(
     )
     business_date = get_business_date(created_at, signer.time_zone)
     total_key = (signer.agent_id, business_date)
-    if total_key not in daily_totals:
-        daily_totals[total_key] = get_daily_total(db, *total_key, TransactionType.COLLECTION)
-    failure_reason = _find_failure_reason(request.amount_minor, signer, account, daily_totals[total_key])
+    if total_key not in changes.daily_totals:
+        changes.daily_totals[total_key] = get_daily_total(db, *total_key, TransactionType.COLLECTION)
+    failure_reason = _find_failure_reason(
+        request.amount_minor, signer, account, changes.daily_totals[total_key]
+    )
+    if original_id := request.original_transaction_id:
+        if can_collect_again(lookups.transactions.get(original_id), signer.agent_id):
+            link_recollection(lookups.transactions[original_id], request)
+            changes.linked_originals.append(lookups.transactions[original_id])
+        else:
+            failure_reason = ErrorCode.CASH_ALREADY_SETTLED
     if failure_reason is None:
-        daily_totals[total_key] += request.amount_minor
+        changes.daily_totals[total_key] += request.amount_minor
     return {
         "id": request.id,
         "type": TransactionType.COLLECTION,
@@ -105,9 +133,9 @@ def _create_row(
         "from_account_id": None,
         "to_account_id": account.id,
         "amount_minor": request.amount_minor,
-        "reference": request.reference or None,
-        "lat": request.lat,
-        "lng": request.lng,
+        "owed_minor": request.amount_minor if failure_reason else 0,
+        "recollection_id": None,
+        **_get_unsigned_values(request),
         "created_at": created_at,
         "business_date": business_date,
         "recorded_at": now,
@@ -117,6 +145,26 @@ def _create_row(
         "original_transaction_id": request.original_transaction_id,
         "receipt_secret": request.signature,
     }
+
+
+def _get_unsigned_values(request: CollectionRequest) -> dict[str, Any]:
+    return {"reference": request.reference or None, "lat": request.lat, "lng": request.lng}
+
+
+def _store_unsigned_fields(db: Session, request: CollectionRequest) -> None:
+    """Complete a collection that the customer submitted first, since a receipt holds only signed fields."""
+    values = {**_get_unsigned_values(request), "is_awaiting_device": False}
+    db.connection().execute(update(Transaction).where(Transaction.id == request.id).values(values))
+
+
+def _reset_pin_failures(db: Session, new_rows: Sequence[TransactionRow], lookups: CollectionLookups) -> None:
+    """A device signs only after a correct PIN, so a new collection resets its session's count."""
+    signed_sessions = {(row["session_id"], row["agent_id"]) for row in new_rows}
+    for session in lookups.sessions.values():
+        if session.pin_failure_count and (session.id, session.agent_id) in signed_sessions:
+            db.connection().execute(
+                update(AgentSession).where(AgentSession.id == session.id).values(pin_failure_count=0)
+            )
 
 
 def _clamp_time(device_time: datetime, session: AnyRow | None, agent_id: str, now: datetime) -> datetime:

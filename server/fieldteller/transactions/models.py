@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from enum import StrEnum, auto
 
-from sqlalchemy import Double, ForeignKey, Index, and_, text
+from sqlalchemy import Double, ForeignKey, Index, and_, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from fieldteller.columns import Base, Key, PrimaryId
@@ -17,6 +17,8 @@ _HISTORY_INDEX_COLUMNS = (
     "reversed_at",
     "amount_minor",
 )
+# A literal, because SQLite uses a partial index only when the query repeats its condition.
+IS_OWED = text("owed_minor > 0")
 _IS_REVERSED = text("reversed_at IS NOT NULL")
 
 
@@ -37,6 +39,9 @@ class Transaction(Base):
         Index("ix_transactions_branch_history", "branch_id", *_HISTORY_INDEX_COLUMNS),
         Index("ix_transactions_bank_history", *_HISTORY_INDEX_COLUMNS),
         Index(None, "reversed_at", "id", sqlite_where=_IS_REVERSED, postgresql_where=_IS_REVERSED),
+        Index(
+            "ix_transactions_owed", "agent_id", "created_at", sqlite_where=IS_OWED, postgresql_where=IS_OWED
+        ),
     )
 
     id: Mapped[PrimaryId]
@@ -59,6 +64,12 @@ class Transaction(Base):
     # When the server stored it, which is later than `created_at` after an offline period.
     recorded_at: Mapped[datetime] = mapped_column(index=True)
     reversed_at: Mapped[datetime | None]
+    # The cash of a failed or reversed collection that the agent may still hold for the customer.
+    owed_minor: Mapped[int] = mapped_column(server_default="0")
+    # The later collection that took that cash again.
+    recollection_id: Mapped[Key | None]
+    # True from when a customer submits their receipt until the device supplies the unsigned fields.
+    is_awaiting_device: Mapped[bool] = mapped_column(server_default=false())
 
     # The remaining signed fields of a collection, as the device sent them.
     enrolment_id: Mapped[Key | None] = mapped_column(ForeignKey("device_enrolments.id"))

@@ -65,11 +65,17 @@ def find_transaction(
     return None if row is None else convert_to_schema(row._asdict())
 
 
-def get_visible_transaction(db: Session, agent: Profile, transaction_id: str) -> schemas.Transaction:
-    transaction = find_transaction(db, transaction_id, create_visibility_condition(agent))
+def get_transaction(
+    db: Session, transaction_id: str, *conditions: ColumnElement[bool]
+) -> schemas.Transaction:
+    transaction = find_transaction(db, transaction_id, *conditions)
     if transaction is None:
         raise NotFoundError("transaction", transaction_id)
     return transaction
+
+
+def get_visible_transaction(db: Session, agent: Profile, transaction_id: str) -> schemas.Transaction:
+    return get_transaction(db, transaction_id, create_visibility_condition(agent))
 
 
 def fetch_transaction_page(

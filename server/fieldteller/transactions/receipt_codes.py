@@ -30,5 +30,11 @@ def encode_transfer_code(transaction_id: str, receipt_secret: str) -> str:
     return _encode_parts(TRANSFER_FORMAT, UUID(transaction_id).bytes, bytes.fromhex(receipt_secret))
 
 
+def format_receipt_number(transaction_id: str) -> str:
+    """Return the short number that the app prints on a receipt, such as `7F3A-91C2-4BD0`."""
+    digits = UUID(transaction_id).hex.upper()
+    return f"{digits[:4]}-{digits[4:8]}-{digits[8:12]}"
+
+
 def _encode_parts(*parts: bytes) -> str:
     return urlsafe_b64encode(b"".join(parts)).rstrip(b"=").decode()

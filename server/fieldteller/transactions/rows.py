@@ -11,6 +11,7 @@ from fieldteller.audit.service import AuditEventValues, record_audit_events
 from fieldteller.ledger.models import JournalKind
 from fieldteller.ledger.service import Journal, post_journals
 from fieldteller.transactions.models import Transaction, TransactionStatus
+from fieldteller.transactions.notices import enqueue_notices
 from fieldteller.transactions.signatures import SignedFields
 
 TransactionRow = Mapping[str, Any]
@@ -46,11 +47,13 @@ def create_journal(row: TransactionRow) -> Journal:
 
 
 def store_transactions(db: Session, rows: Sequence[TransactionRow], now: datetime) -> None:
-    """Insert `rows` with their audit events, and the ledger entries of those that are posted."""
+    """Insert `rows` with their audit events, and the entries and notices of those that are posted."""
     if not rows:
         return
     db.connection().execute(_INSERT_TRANSACTION, rows)
-    post_journals(db, [create_journal(row) for row in rows if row["status"] == TransactionStatus.POSTED], now)
+    journals = [create_journal(row) for row in rows if row["status"] == TransactionStatus.POSTED]
+    post_journals(db, journals, now)
+    enqueue_notices(db, journals, now)
     record_audit_events(
         db,
         [

@@ -86,6 +86,22 @@ def test_correct_pin_resets_count(device):
     assert enter_wrong_pins(device, 1).json()["attemptsLeft"] == 4
 
 
+def test_collection_approved_on_device_resets_count(device, account):
+    enter_wrong_pins(device, 4)
+    device.collect_cash(account)
+
+    assert enter_wrong_pins(device, 1).json()["attemptsLeft"] == 4
+
+
+def test_replayed_collection_does_not_reset_count(device, account):
+    body = device.sign_collection(account)
+    device.post("/transactions", body)
+    enter_wrong_pins(device, 4)
+    device.post("/transactions", body)
+
+    assert enter_wrong_pins(device, 1).json()["errorCode"] == "pin_locked"
+
+
 def test_concurrent_guesses_share_one_count(device):
     responses = run_concurrently(lambda _: verify_pin(device, WRONG_PIN), range(12))
 

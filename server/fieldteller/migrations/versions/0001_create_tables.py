@@ -341,7 +341,15 @@ def upgrade() -> None:
         sa.Column(
             "kind",
             sa.Enum(
-                "loan", "account_opening", "merchant", name="submissionkind", native_enum=False, length=40
+                "loan",
+                "account_opening",
+                "merchant",
+                "handover",
+                "reversal",
+                "cash_return",
+                name="submissionkind",
+                native_enum=False,
+                length=40,
             ),
             nullable=False,
         ),
@@ -442,6 +450,14 @@ def upgrade() -> None:
             unique=False,
         )
 
+    op.create_table(
+        "handovers",
+        sa.Column("id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("counted_amount_minor", sa.BigInteger(), nullable=True),
+        sa.ForeignKeyConstraint(["id"], ["submissions.id"], name=op.f("fk_handovers_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_handovers")),
+    )
     op.create_table(
         "pin_proofs",
         sa.Column("token_hash", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),
@@ -630,6 +646,11 @@ def upgrade() -> None:
                 "own_submission",
                 "approval_limit_exceeded",
                 "merchant_not_approved",
+                "request_already_open",
+                "exceeds_cash_on_hand",
+                "not_reversible",
+                "reversal_would_overdraw",
+                "cash_already_settled",
                 name="errorcode",
                 native_enum=False,
                 length=40,
@@ -655,6 +676,11 @@ def upgrade() -> None:
         sa.Column("business_date", sa.Date(), nullable=False),
         sa.Column("recorded_at", sa.DateTime(), nullable=False),
         sa.Column("reversed_at", sa.DateTime(), nullable=True),
+        sa.Column("owed_minor", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column(
+            "recollection_id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=True
+        ),
+        sa.Column("is_awaiting_device", sa.Boolean(), server_default=sa.text("0"), nullable=False),
         sa.Column(
             "enrolment_id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=True
         ),
@@ -717,6 +743,13 @@ def upgrade() -> None:
         batch_op.create_index(
             batch_op.f("ix_transactions_from_account_id"), ["from_account_id"], unique=False
         )
+        batch_op.create_index(
+            "ix_transactions_owed",
+            ["agent_id", "created_at"],
+            unique=False,
+            sqlite_where=sa.text("owed_minor > 0"),
+            postgresql_where=sa.text("owed_minor > 0"),
+        )
         batch_op.create_index(batch_op.f("ix_transactions_recorded_at"), ["recorded_at"], unique=False)
         batch_op.create_index(
             batch_op.f("ix_transactions_reversed_at_id"),
@@ -726,6 +759,28 @@ def upgrade() -> None:
             postgresql_where=sa.text("reversed_at IS NOT NULL"),
         )
         batch_op.create_index(batch_op.f("ix_transactions_to_account_id"), ["to_account_id"], unique=False)
+
+    op.create_table(
+        "cash_returns",
+        sa.Column("id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),
+        sa.Column(
+            "transaction_id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False
+        ),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "outcome",
+            sa.Enum("returned", "never_taken", name="cashreturnoutcome", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["id"], ["submissions.id"], name=op.f("fk_cash_returns_id")),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["transactions.id"], name=op.f("fk_cash_returns_transaction_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cash_returns")),
+    )
+    with op.batch_alter_table("cash_returns", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_cash_returns_transaction_id"), ["transaction_id"], unique=False)
 
     op.create_table(
         "loan_applications",
@@ -748,3 +803,19 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("loan_applications", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_loan_applications_merchant_id"), ["merchant_id"], unique=False)
+
+    op.create_table(
+        "reversals",
+        sa.Column("id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False),
+        sa.Column(
+            "transaction_id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=False
+        ),
+        sa.Column("request_reason", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["id"], ["submissions.id"], name=op.f("fk_reversals_id")),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["transactions.id"], name=op.f("fk_reversals_transaction_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reversals")),
+    )
+    with op.batch_alter_table("reversals", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_reversals_transaction_id"), ["transaction_id"], unique=False)

@@ -1,0 +1,16 @@
+import pytest
+
+
+@pytest.fixture
+def supervisor(factory):
+    return factory.create_supervisor_device()
+
+
+@pytest.fixture
+def collection(device, account):
+    return device.collect_cash(account, 200_00).json()
+
+
+@pytest.fixture
+def failed_collection(factory, device):
+    return device.collect_cash(factory.create_account(status="frozen"), 90_00).json()["transaction"]
