@@ -5,17 +5,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
-import { expect } from '@playwright/test';
-
-import {
-  findOneTimeCode,
-  listInboxMessages,
-  putFaults,
-  type Faults,
-  type InboxMessage,
-} from '@/dev/preview/devServerClient';
+import { listInboxMessages, putFaults, type Faults, type InboxMessage } from '@/dev/preview/devServerClient';
 import { findFreePort, isResponding, LOOPBACK_HOST } from '@/dev/scripts/network';
 import { getPythonPath, PROJECT_ROOT } from '@/dev/scripts/project';
+
+import { receiveCode } from './inbox';
 
 const POLL_INTERVAL_MS = 50;
 
@@ -96,17 +90,8 @@ export class DevServer {
   }
 
   /** Runs `requestCode`, and returns the one-time code that it causes to be sent to `recipient`. */
-  async receiveCode(recipient: string, requestCode: () => Promise<unknown>): Promise<string> {
-    const countMessages = async (): Promise<number> => (await this.listMessages(recipient)).length;
-    const previousCount = await countMessages();
-    await requestCode();
-    await expect
-      .poll(countMessages, { message: `a new message for ${recipient}`, intervals: [POLL_INTERVAL_MS] })
-      .toBeGreaterThan(previousCount);
-    const [message] = await this.listMessages(recipient);
-    const code = message && findOneTimeCode(message);
-    if (!code) throw new Error(`the newest message for ${recipient} has no six-digit code`);
-    return code;
+  receiveCode(recipient: string, requestCode: () => Promise<unknown>): Promise<string> {
+    return receiveCode(this, recipient, requestCode);
   }
 
   private get isRunning(): boolean {

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { DevServer } from './DevServer';
+import type { Inbox } from './inbox';
 import type { Login } from './logins';
 
 type CodeSource = Pick<DevServer, 'url' | 'receiveCode'>;
@@ -42,9 +43,9 @@ export async function confirmDialog(page: Page, name: string): Promise<void> {
 }
 
 /** Waits for the outbox to deliver an invitation to `recipient`. */
-export async function receiveInvitationLink(server: DevServer, recipient: string): Promise<string> {
+export async function receiveInvitationLink(inbox: Inbox, recipient: string): Promise<string> {
   const findLink = async (): Promise<string | undefined> =>
-    (await server.listMessages(recipient))[0]?.text.match(/\S+\/admin\/invitation\S+/)?.[0];
+    (await inbox.listMessages(recipient))[0]?.text.match(/\S+\/admin\/invitation\S+/)?.[0];
   await expect.poll(findLink, { intervals: [100] }).toBeDefined();
   return (await findLink())!;
 }
