@@ -24,7 +24,7 @@ function BlockerBanner({ blocker, submission }: { blocker: Blocker; submission: 
         message={
           status === 'rejected'
             ? 'The merchant was rejected, so its loan can’t be approved.'
-            : 'The merchant isn’t approved yet. Decide it first.'
+            : 'The merchant isn’t approved yet.'
         }
         onPress={() => router.push(`/approvals/${id}`)}
       />

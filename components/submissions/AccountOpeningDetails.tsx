@@ -46,13 +46,13 @@ function PersonalDetails({ details }: { details: Schemas['PersonalDetails'] }) {
 
 export function AccountOpeningDetails({ opening }: OpeningProps) {
   const photos = [
-    { url: opening.idFrontUrl, label: 'ID front' },
-    { url: opening.idBackUrl, label: 'ID back' },
-    ...(opening.photoUrl ? [{ url: opening.photoUrl, label: 'Customer' }] : []),
+    { url: opening.idFrontUrl, label: 'ID front', aspectRatio: 1.5 },
+    { url: opening.idBackUrl, label: 'ID back', aspectRatio: 1.5 },
+    ...(opening.photoUrl ? [{ url: opening.photoUrl, label: 'Customer', aspectRatio: 0.9 }] : []),
   ];
   return (
     <>
-      <PhotoGallery hasCaptions title="Photos" photos={photos} columnCount={opening.photoUrl ? 3 : 2} />
+      <PhotoGallery hasCaptions title="Photos" photos={photos} />
       <SectionHeader title="Personal details" />
       {opening.personalDetails ? (
         <PersonalDetails details={opening.personalDetails} />

@@ -32,8 +32,8 @@ export function MerchantDetails({ merchant }: MerchantProps) {
       </ListGroup>
       <PhotoGallery
         title="Shop"
-        columnCount={1}
-        photos={[{ url: merchant.shopPhotoUrl, label: 'Shop photo' }]}
+
+        photos={[{ url: merchant.shopPhotoUrl, label: 'Shop photo', aspectRatio: 1.75 }]}
       />
       <SectionHeader title="Location" />
       <ListGroup>

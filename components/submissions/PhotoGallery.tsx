@@ -8,36 +8,40 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, spacing } from '@/constants/theme';
 
+interface GalleryPhoto extends LabelledPhoto {
+  /** Photos with a ratio share one row at equal height. Photos without one wrap in three columns. */
+  aspectRatio?: number;
+}
+
 interface PhotoGalleryProps {
   title: string;
-  photos: LabelledPhoto[];
-  columnCount?: 1 | 2 | 3;
+  photos: GalleryPhoto[];
   hasCaptions?: boolean;
 }
 
-const ASPECT_RATIOS = { 1: 1.75, 2: 1.5, 3: 1.2 };
+const COLUMN_ASPECT_RATIO = 1.2;
 
-/** A titled grid of thumbnails, each of which opens the viewer. */
-export function PhotoGallery({ title, photos, columnCount = 3, hasCaptions = false }: PhotoGalleryProps) {
+/** Titled thumbnails, each of which opens the viewer. */
+export function PhotoGallery({ title, photos, hasCaptions = false }: PhotoGalleryProps) {
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   return (
     <>
       <SectionHeader title={title} />
       <View style={styles.grid}>
-        {photos.map(({ url, label }, index) => (
+        {photos.map(({ url, label, aspectRatio }, index) => (
           <Touchable
             key={label}
             aria-label={`View ${label}`}
             onPress={() => setViewerIndex(index)}
-            style={[styles.cell, { width: `${100 / columnCount}%` }]}
+            style={[styles.cell, aspectRatio ? { flex: aspectRatio } : styles.column]}
           >
             <AuthenticatedPhoto
               url={url}
               label={label}
-              style={[styles.photo, { aspectRatio: ASPECT_RATIOS[columnCount] }]}
+              style={[styles.photo, { aspectRatio: aspectRatio ?? COLUMN_ASPECT_RATIO }]}
             />
             {hasCaptions ? (
-              <Text variant="small" color={colors.secondary} align="center">
+              <Text variant="caption" color={colors.secondary} align="center" maxFontSizeMultiplier={1.15}>
                 {label}
               </Text>
             ) : null}
@@ -54,5 +58,6 @@ export function PhotoGallery({ title, photos, columnCount = 3, hasCaptions = fal
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { gap: spacing.xs, padding: spacing.xs },
+  column: { width: '33.3%' },
   photo: { borderRadius: radii.tile },
 });

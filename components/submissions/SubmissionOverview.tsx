@@ -11,6 +11,7 @@ import { colors, spacing } from '@/constants/theme';
 import { useAgent } from '@/context/SessionContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { SubmissionDetail } from '@/lib/api/submissions';
+import { NO_BREAK_SPACE } from '@/lib/formatting';
 
 interface SubmissionOverviewProps {
   submission: SubmissionDetail;
@@ -25,7 +26,7 @@ function SummaryCard({ submission }: { submission: SubmissionDetail }) {
   const origin = [
     `Sent by ${submission.requesterId === agent.id ? 'you' : submission.requesterName}`,
     submission.branchId !== agent.branchId && submission.branchName,
-    formatDayAndTime(submission.createdAt),
+    formatDayAndTime(submission.createdAt).replaceAll(' ', NO_BREAK_SPACE),
   ];
 
   return (

@@ -6,6 +6,7 @@ import { AmountText } from '@/components/ui/AmountText';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow, type RowPosition } from '@/components/ui/ListRow';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import type { SubmissionSummary } from '@/lib/api/submissions';
 import { SUBMISSION_STATUS_LABELS } from '@/lib/submissions/labels';
 
@@ -21,6 +22,7 @@ interface SubmissionRowProps {
 
 export function SubmissionRow({ submission, description, marker, position, onPress }: SubmissionRowProps) {
   const { formatMoney } = useFormatters();
+  const { isNarrow } = useScreenSize();
   const { kind, status, title, amountMinor } = submission;
   const { icon, shortLabel } = getKindView(kind);
   const subtitle = `${shortLabel} · ${description}`;
@@ -35,7 +37,7 @@ export function SubmissionRow({ submission, description, marker, position, onPre
     <ListRow
       title={title}
       subtitle={subtitle}
-      leading={<IconTile icon={icon} />}
+      leading={<IconTile icon={icon} size={isNarrow ? 32 : 40} />}
       trailing={
         <>
           {amountMinor ? <AmountText amountMinor={amountMinor} hasCurrency={false} /> : null}

@@ -43,9 +43,9 @@ export function useZoomGesture(onSwipe: (step: number) => void) {
     setTransform(nextScale, x - (x - offsetX.get()) * ratio, y - (y - offsetY.get()) * ratio, isAnimated);
   }
 
-  const pinch = Gesture.Pinch()
-    .withTestId('photo-pinch')
-    .onChange(({ scaleChange, focalX, focalY }) => zoomAround(scaleChange, focalX, focalY, false));
+  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) =>
+    zoomAround(scaleChange, focalX, focalY, false),
+  );
   const pan = Gesture.Pan()
     .withTestId('photo-pan')
     .averageTouches(true)
