@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from enum import StrEnum, auto
 
-from sqlalchemy import Double, ForeignKey, Index, and_, false, text
+from sqlalchemy import Double, ForeignKey, Index, and_, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from fieldteller.columns import Base, Key, PrimaryId
@@ -69,7 +69,7 @@ class Transaction(Base):
     # The later collection that took that cash again.
     recollection_id: Mapped[Key | None]
     # True from when a customer submits their receipt until the device supplies the unsigned fields.
-    is_awaiting_device: Mapped[bool] = mapped_column(server_default=false())
+    is_awaiting_device: Mapped[bool] = mapped_column(server_default="0")
 
     # The remaining signed fields of a collection, as the device sent them.
     enrolment_id: Mapped[Key | None] = mapped_column(ForeignKey("device_enrolments.id"))

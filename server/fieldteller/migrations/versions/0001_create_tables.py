@@ -680,7 +680,7 @@ def upgrade() -> None:
         sa.Column(
             "recollection_id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=True
         ),
-        sa.Column("is_awaiting_device", sa.Boolean(), server_default=sa.text("0"), nullable=False),
+        sa.Column("is_awaiting_device", sa.Boolean(), server_default="0", nullable=False),
         sa.Column(
             "enrolment_id", sa.Text().with_variant(sa.Text(collation="C"), "postgresql"), nullable=True
         ),
