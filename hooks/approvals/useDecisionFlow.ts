@@ -12,7 +12,7 @@ import {
   postDecision,
 } from '@/lib/api/approvals';
 
-const TOPICS_CHANGED_BY_DECISION: unknown[] = ['approvals', 'submissions', 'merchants', 'customers'];
+const TOPICS_CHANGED_BY_DECISION: unknown[] = ['approvals', 'submissions', 'merchants'];
 
 function usePostDecision(id: string) {
   const api = useApi();
@@ -23,6 +23,10 @@ function usePostDecision(id: string) {
     onSuccess(submission) {
       haptics.playFeedback('success');
       queryClient.setQueryData<Approval>(['approvals', 'detail', id], { submission, blockers: [] });
+      // Only for a new account, because this also downloads the customer cache.
+      if (submission.kind === 'account_opening' && submission.accountNumber) {
+        void queryClient.invalidateQueries({ queryKey: ['customers'] });
+      }
     },
     // After a failure too: another supervisor may have decided, or only the response was lost.
     onSettled() {

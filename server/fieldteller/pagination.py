@@ -2,7 +2,7 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
-from datetime import date
+from datetime import UTC, date
 from typing import Annotated, Any
 
 from pydantic import AwareDatetime, Field, TypeAdapter
@@ -64,11 +64,11 @@ def _decode_cursor(cursor: str, sort_columns: SortColumns) -> list[Any]:
             literal(_parse_sort_value(value, column), column.type)
             for value, column in zip(from_json(urlsafe_b64decode(cursor)), sort_columns, strict=True)
         ]
-    except (ValueError, TypeError) as error:
+    except (ValueError, TypeError, OverflowError) as error:
         raise InvalidFieldError("cursor", "invalid", "cursor is not a nextCursor of this list") from error
 
 
 def _parse_sort_value(value: object, column: InstrumentedAttribute[Any]) -> Any:
     if isinstance(column.type, UtcDateTime):
-        return _TIMESTAMP_ADAPTER.validate_python(value)
+        return _TIMESTAMP_ADAPTER.validate_python(value).astimezone(UTC)
     return _ADAPTERS_BY_TYPE[column.type.python_type].validate_python(value)

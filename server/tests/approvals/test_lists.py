@@ -1,3 +1,5 @@
+from base64 import urlsafe_b64encode
+
 import pytest
 from sqlalchemy import event
 
@@ -33,6 +35,12 @@ def test_summaries_have_title_and_amount_of_their_kind(supervisor):
         ("Corner Grocers", None),
         ("Corner Grocers", 12_000_00),
     ]
+
+
+def test_cursor_before_year_1_in_utc_is_refused(supervisor):
+    cursor = urlsafe_b64encode(b'["0001-01-01T00:00:00+05:00", "id"]').decode()
+
+    assert supervisor.get("/approvals", cursor=cursor).status_code == 422
 
 
 def test_approvals_are_filtered_by_kind(supervisor, submission_ids):
