@@ -16,6 +16,7 @@ import { captureScreen } from '../support/screenshots';
 const SECTIONS = [
   'Overview',
   'Transactions',
+  'Cash',
   'Customers',
   'Agents',
   'Branches',

@@ -8,6 +8,7 @@ from fieldteller.admin.routes.administrators import router as administrators_rou
 from fieldteller.admin.routes.agents import router as agents_router
 from fieldteller.admin.routes.audit import router as audit_router
 from fieldteller.admin.routes.branches import router as branches_router
+from fieldteller.admin.routes.cash import router as cash_router
 from fieldteller.admin.routes.customers import router as customers_router
 from fieldteller.admin.routes.exports import router as exports_router
 from fieldteller.admin.routes.imports import router as imports_router
@@ -23,6 +24,7 @@ PUBLIC_ROUTERS = [sign_in_router, invitation_router, stylesheet_router]
 PAGE_ROUTERS = [
     overview_router,
     transactions_router,
+    cash_router,
     customers_router,
     agents_router,
     branches_router,

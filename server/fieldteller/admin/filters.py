@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Callable
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from typing import Any
 from zoneinfo import ZoneInfo
 
@@ -11,6 +11,8 @@ from jinja2.runtime import Context
 
 from fieldteller import amounts
 from fieldteller.admin.messages import get_label
+from fieldteller.clock import get_utc_now
+from fieldteller.transactions.receipt_codes import format_receipt_number
 
 NO_BREAK_SPACE = "\u00a0"
 
@@ -36,6 +38,18 @@ def format_date(value: date) -> str:
     return f"{value.day} {value:%b %Y}"
 
 
+def get_elapsed_time(instant: datetime) -> timedelta:
+    return get_utc_now() - instant
+
+
+def format_duration(duration: timedelta) -> str:
+    """Round down to whole days, or to whole hours below one day."""
+    if duration.days > 0:
+        return format_count(duration.days, "day")
+    hour_count = duration // timedelta(hours=1)
+    return format_count(hour_count, "hour") if hour_count > 0 else "Under an hour"
+
+
 def format_count(count: int, singular: str, plural: str | None = None) -> str:
     return f"{count:,} {singular if count == 1 else plural or singular + 's'}"
 
@@ -50,12 +64,6 @@ def format_phone_number(digits: str) -> str:
     return re.sub(r"(?<=\d\d)(?=(\d{3})+$)", NO_BREAK_SPACE, digits)
 
 
-def format_receipt_number(transaction_id: str) -> str:
-    """The first 12 hexadecimal digits of the UUID, as the app's receipt shows them."""
-    digits = transaction_id.replace("-", "").upper()
-    return f"{digits[:4]}-{digits[4:8]}-{digits[8:12]}"
-
-
 def get_initials(name: str) -> str:
     letters = [word[0] for word in name.split()]
     return "".join(letters[:1] + letters[1:][-1:]).upper()
@@ -66,6 +74,8 @@ FILTERS: dict[str, Callable[..., Any]] = {
     "money": format_money,
     "time": format_time,
     "date": format_date,
+    "elapsed": get_elapsed_time,
+    "duration": format_duration,
     "count_of": format_count,
     "account_number": format_account_number,
     "phone_number": format_phone_number,

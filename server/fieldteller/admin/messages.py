@@ -69,6 +69,7 @@ _LABELS = {
     "transaction_limit_exceeded": "Above the transaction limit",
     "daily_limit_exceeded": "Above the daily limit",
     "enrolment_revoked": "Signed before a PIN reset",
+    "cash_already_settled": "Its cash was already settled",
     "customer.imported": "Customers imported",
     "submission.submitted": "Submission sent",
     "agent.phone_lost": "Phone reported lost",

@@ -16,6 +16,7 @@ NAVIGATION = {
     "Daily work": [
         Link("Overview", "/admin/", "home"),
         Link("Transactions", "/admin/transactions", "swap-horizontal"),
+        Link("Cash", "/admin/cash", "cash"),
         Link("Customers", "/admin/customers", "people"),
     ],
     "Team": [

@@ -1,4 +1,4 @@
-"""Submissions as the back office sees them: by title, and those that no supervisor may decide."""
+"""Submissions as the back office sees them: by id, and those that no supervisor may decide."""
 
 from collections.abc import Collection
 from dataclasses import dataclass
@@ -10,9 +10,11 @@ from fieldteller.agents.models import Agent, AgentRole
 from fieldteller.approvals.queries import load_summaries
 from fieldteller.approvals.schemas import SubmissionSummary
 from fieldteller.bank.models import Branch
+from fieldteller.cash.models import Reversal
 from fieldteller.loans.models import LoanApplication
 from fieldteller.submissions.models import Submission, SubmissionStatus
 from fieldteller.submissions.queries import SELECT_SUBMISSION_FIELDS
+from fieldteller.transactions.models import Transaction
 
 MAX_ROW_COUNT = 10
 
@@ -20,7 +22,12 @@ _Supervisor = aliased(Agent)
 
 # The amount that an approval limit applies to, or 0 for a kind that has none.
 _LIMITED_AMOUNT = func.coalesce(
-    select(LoanApplication.amount_minor).where(LoanApplication.id == Submission.id).scalar_subquery(), 0
+    select(LoanApplication.amount_minor).where(LoanApplication.id == Submission.id).scalar_subquery(),
+    select(Transaction.amount_minor)
+    .join(Reversal, Reversal.transaction_id == Transaction.id)
+    .where(Reversal.id == Submission.id)
+    .scalar_subquery(),
+    0,
 )
 # Null when the branch has no active supervisor besides the submission's agent and requester.
 _HIGHEST_LIMIT = (
@@ -42,9 +49,11 @@ class UndecidableSubmissions:
     items: list[tuple[SubmissionSummary, int | None]]
 
 
-def get_submission_titles(db: Session, submission_ids: Collection[str | None]) -> dict[str, str]:
+def get_submission_summaries(
+    db: Session, submission_ids: Collection[str | None]
+) -> dict[str, SubmissionSummary]:
     rows = db.execute(SELECT_SUBMISSION_FIELDS.where(Submission.id.in_(submission_ids))).all()
-    return {summary.id: summary.title for summary in load_summaries(db, rows)}
+    return {summary.id: summary for summary in load_summaries(db, rows)}
 
 
 def get_undecidable_submissions(db: Session) -> UndecidableSubmissions:

@@ -7,7 +7,7 @@ from fieldteller.administrators.service import list_administrators
 from fieldteller.agents.directory import list_agents
 from fieldteller.audit import queries
 from fieldteller.clock import get_day_end, get_day_start
-from fieldteller.reports.submissions import get_submission_titles
+from fieldteller.reports.submissions import get_submission_summaries
 
 router = APIRouter(prefix="/audit")
 
@@ -24,8 +24,14 @@ def list_audit_events(view: SignedInView) -> Response:
             else ([], None)
         )
         submission_ids = [event.subject_id for event in events if event.action.startswith("submission.")]
-        names = queries.get_record_names(db, events) | get_submission_titles(db, submission_ids)
-    return view.render("audit.html", form=form, events=events, next_cursor=next_cursor, names=names)
+        return view.render(
+            "audit.html",
+            form=form,
+            events=events,
+            next_cursor=next_cursor,
+            names=queries.get_record_names(db, events),
+            submissions=get_submission_summaries(db, submission_ids),
+        )
 
 
 def _create_filter(form: AuditFilterForm) -> queries.AuditFilter:

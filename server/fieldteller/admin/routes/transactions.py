@@ -39,9 +39,7 @@ def show_transaction(view: SignedInView, transaction_id: Id) -> Response:
             raise NotFoundError("transaction", transaction_id)
         record = db.get_one(Transaction, transaction_id)
         branch = get_branch(db, record.branch_id)
-    return view.render(
-        "transactions/detail.html", transaction=transaction, branch=branch, recorded_at=record.recorded_at
-    )
+        return view.render("transactions/detail.html", transaction=transaction, branch=branch, record=record)
 
 
 def _create_conditions(db: Session, form: TransactionFilterForm) -> list[ColumnElement[bool]]:

@@ -54,6 +54,15 @@ progress::-moz-progress-bar {
   background: var(--brand);
 }
 
+/* Equal columns keep the figures of every branch aligned. */
+.cash-branches table {
+  min-width: 560px;
+  table-layout: fixed;
+}
+.cash-branches th:first-child {
+  width: 28%;
+}
+
 .checklist > li {
   padding-block: 16px;
 }

@@ -27,6 +27,10 @@ th {
 td {
   border-top: 1px solid var(--border);
 }
+tfoot td {
+  background: var(--hover);
+  font-weight: 600;
+}
 :is(th, td):first-child {
   padding-left: var(--card-padding);
 }

@@ -7,7 +7,7 @@
 {%- if value is none %}none
 {%- elif name.endswith("_minor") %}{{ value | amount }}
 {%- elif name.endswith("_id") %}{{ names.get(value, value) }}
-{%- elif name in ("kind", "role", "file") %}{{ value | label }}
+{%- elif name in ("role", "file") %}{{ value | label }}
 {%- else %}{{ value }}
 {%- endif %}
 {%- endmacro %}
@@ -17,13 +17,13 @@
 <p class="note">{{ name | label }}: {% if old_value is not none %}from {{ format_value(name, old_value) }} to {% endif %}{{ format_value(name, new_value) }}</p>
 {% endfor %}
 {% if "fields" in details %}<p class="note">Changed: {{ details.fields | map("label") | join(", ") }}</p>{% endif %}
-{% for name, value in details.items() if name not in ("changes", "fields", "agentId") %}
+{% for name, value in details.items() if name not in ("changes", "fields", "agentId", "kind") %}
 <p class="note">{{ name | label }}: {{ format_value(name, value) }}</p>
 {% endfor %}
 {% endmacro %}
 
 {% block content %}
-{% set icons = {"transaction": "swap-horizontal", "agent": "id-card", "administrator": "shield-checkmark", "customer": "people", "account": "wallet", "branch": "business", "bank": "settings", "export": "download-outline"} %}
+{% set icons = {"transaction": "swap-horizontal", "agent": "id-card", "administrator": "shield-checkmark", "customer": "people", "account": "wallet", "branch": "business", "bank": "settings", "export": "download-outline", "handover": "cash", "reversal": "arrow-undo", "cash_return": "cash"} %}
 {% set paths = {"transaction": "/admin/transactions/%s", "customer": "/admin/customers/%s", "agent": "/admin/agents/%s", "branch": "/admin/branches/%s", "account": "/admin/customers/accounts/%s/statement"} %}
 {{ ui.page_header("Audit log", "Every sign-in, posting, decision and change. Nobody can edit it.") }}
 {% call forms.filter_bar() %}
@@ -37,10 +37,16 @@
     {% for event in events %}
     {% set entity = event.action.partition(".")[0] %}
     {% set subject = event.subject_id | receipt_number if entity == "transaction" else names.get(event.subject_id) %}
+    {% set submission = submissions.get(event.subject_id) %}
+    {% set action = event.action.replace("submission", submission.kind) if submission else event.action %}
     <tr>
-      <td>{{ ui.identity(ui.icon_tile(icons.get(entity, "document-text")), event.action | label, names.get(event.branch_id)) }}</td>
+      <td>{{ ui.identity(ui.icon_tile(icons.get(submission.kind if submission else entity, "document-text")), action | label, names.get(event.branch_id)) }}</td>
       <td class="wrap">
         {% if subject %}{{ ui.link(subject, paths[entity] % event.subject_id) if entity in paths else subject }}{% endif %}
+        {% if submission %}
+        {{ submission.title }}
+        {% if submission.amount_minor %}<p class="note">{{ submission.amount_minor | money }}</p>{% endif %}
+        {% endif %}
         {{ describe(event.details or {}) }}
       </td>
       <td>{{ names.get(event.actor_id, "Command line") }}</td>

@@ -1,5 +1,6 @@
 {% extends "layouts/page.html" %}
 {% import "macros/ui.html" as ui with context %}
+{% import "macros/cash.html" as cash_ui with context %}
 {% import "macros/chart.html" as charts with context %}
 {% import "macros/transactions.html" as transaction_ui with context %}
 {% block title %}Agent{% endblock %}
@@ -23,6 +24,8 @@
   {{ ui.stat("phone-portrait-outline", "Last sign-in", last_signed_in_at | time if last_signed_in_at else "Never") }}
 </div>
 <div class="columns">
+  {{ cash_ui.agent_card(cash) }}
+  {{ cash_ui.handovers_card(handovers) }}
   <div class="stack">
     <section class="card">
       {{ ui.card_header("Limits", link_label="Change", link_path=path ~ "/edit") }}

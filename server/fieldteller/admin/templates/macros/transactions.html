@@ -23,6 +23,12 @@
 {%- endif %}
 {% endmacro %}
 
+{% macro amount(transaction) %}
+{% if transaction.reversed_at %}<s class="secondary">{{ transaction.amount_minor | amount }}</s>
+{% else %}<strong>{{ transaction.amount_minor | amount }}</strong>
+{% endif %}
+{% endmacro %}
+
 {% macro table(transactions) %}
 {% call ui.table("Transactions") %}
 <thead><tr><th>Customer</th><th>Agent</th><th>Time</th><th class="number">Amount, {{ bank.currency }}</th><th>Status</th></tr></thead>
@@ -32,7 +38,7 @@
     <td>{{ ui.identity(type_tile(transaction), transaction.customer_name, describe(transaction), "/admin/transactions/" ~ transaction.id) }}</td>
     <td>{{ transaction.agent_name }}</td>
     <td class="time">{{ transaction.created_at | time }}</td>
-    <td class="number"><strong>{{ transaction.amount_minor | amount }}</strong></td>
+    <td class="number">{{ amount(transaction) }}</td>
     <td>{{ status_pill(transaction) }}</td>
   </tr>
   {% endfor %}
@@ -45,7 +51,7 @@
   {% for transaction in transactions %}
   <li>
     {{ ui.identity(type_tile(transaction), transaction.customer_name, describe(transaction), "/admin/transactions/" ~ transaction.id) }}
-    <div class="number"><strong>{{ transaction.amount_minor | amount }}</strong><p class="note">{{ transaction.created_at | time }}</p></div>
+    <div class="number">{% if transaction.reversed_at %}{{ status_pill(transaction) }} {% endif %}{{ amount(transaction) }}<p class="note">{{ transaction.created_at | time }}</p></div>
   </li>
   {% endfor %}
 </ul>

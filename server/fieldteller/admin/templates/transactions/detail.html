@@ -6,6 +6,8 @@
 {{ ui.page_header(self.title(), "Receipt no. " ~ transaction.id | receipt_number, "/admin/transactions", transaction_ui.status_pill(transaction)) }}
 {% if transaction.failure_reason %}
 {{ ui.banner(transaction.failure_reason | label ~ ". The account was not credited, so the agent and their supervisor settle this cash with the customer.", "danger") }}
+{% elif transaction.reversed_at %}
+{{ ui.banner("A supervisor approved its reversal, so the money was taken back out of the account that it was paid to.") }}
 {% endif %}
 <div class="columns">
   <section class="card">
@@ -26,8 +28,12 @@
     {{ ui.card_header("Record") }}
     <dl class="details">
       {{ ui.detail("Approved by the agent", transaction.created_at | time) }}
-      {{ ui.detail("Reached the bank", recorded_at | time) }}
+      {{ ui.detail("Reached the bank", record.recorded_at | time) }}
       {% if transaction.reversed_at %}{{ ui.detail("Reversed", transaction.reversed_at | time) }}{% endif %}
+      {% if record.owed_minor %}{{ ui.detail("Still owed to the customer", record.owed_minor | money) }}{% endif %}
+      {% if record.recollection_id %}
+      {{ ui.detail("Collected again as", ui.link(record.recollection_id | receipt_number, "/admin/transactions/" ~ record.recollection_id)) }}
+      {% endif %}
       {{ ui.detail("Business date", transaction.business_date | date) }}
       {{ ui.detail("Location", "Not recorded" if none in (transaction.lat, transaction.lng) else "%.5f, %.5f" % (transaction.lat, transaction.lng)) }}
       {% if transaction.original_transaction_id %}
