@@ -28,10 +28,12 @@ export function ApprovalRow({
   const agent = useAgent();
   const agentLabel = submission.agentId === agent.id ? 'You' : submission.agentName;
   const isCoveredBranch = submission.branchId !== agent.branchId;
+  const origin = isCoveredBranch ? `${agentLabel}\n${submission.branchName}` : agentLabel;
   return (
     <SubmissionRow
       submission={submission}
-      description={isCoveredBranch ? `${agentLabel}\n${submission.branchName}` : agentLabel}
+      // A handover's title is already its agent's name.
+      description={submission.kind === 'handover' ? submission.branchName : origin}
       marker={
         submission.status === 'submitted' ? <SubmissionTime createdAt={submission.createdAt} /> : undefined
       }

@@ -16,6 +16,11 @@ function BlockerBanner({ blocker, submission }: { blocker: Blocker; submission: 
     const message = `This ${getKindView(submission.kind).noun} is above your approval limit of ${limit}.`;
     return <Banner {...appearance} message={message} emphasis={limit} />;
   }
+  if (blocker.errorCode === 'exceeds_cash_on_hand') {
+    const limit = formatMoney(blocker.limitMinor ?? 0);
+    const message = `A reversal has lowered the cash on hand to ${limit}. Reject this, so that it can be declared again.`;
+    return <Banner {...appearance} message={message} emphasis={limit} />;
+  }
   if (blocker.errorCode === 'merchant_not_approved' && submission.kind === 'loan') {
     const { id, status } = submission.merchant;
     return (

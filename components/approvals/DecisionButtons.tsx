@@ -34,6 +34,8 @@ export function DecisionButtons({ approval, flow }: { approval: Approval; flow: 
         submission={approval.submission}
         reason={flow.rejectionReason}
         onChangeReason={flow.setRejectionReason}
+        countedAmountMinor={flow.countedAmountMinor}
+        onChangeCountedAmount={flow.setCountedAmountMinor}
         onConfirm={flow.startDecision}
         onClose={() => setIsRejectSheetVisible(false)}
       />

@@ -1,23 +1,22 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { CountedAmountField } from '@/components/cash/CountedAmountField';
 import { getKindView } from '@/components/submissions/kinds';
+import { ReasonField } from '@/components/submissions/ReasonField';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
-import { TextField } from '@/components/ui/TextField';
-import { WrapRow } from '@/components/ui/WrapRow';
 import type { DecisionFields } from '@/lib/api/approvals';
 import type { SubmissionDetail } from '@/lib/api/submissions';
 import { getFirstName } from '@/lib/formatting';
-
-const MAX_REASON_LENGTH = 500;
 
 export interface RejectSheetProps {
   isVisible: boolean;
   submission: SubmissionDetail;
   reason: string;
   onChangeReason(reason: string): void;
+  /** Required to reject a handover, and unused for other kinds. */
+  countedAmountMinor: number | null;
+  onChangeCountedAmount(countedAmountMinor: number | null): void;
   onConfirm(decision: DecisionFields): void;
   onClose(): void;
 }
@@ -27,20 +26,24 @@ export function RejectSheet({
   submission,
   reason,
   onChangeReason,
+  countedAmountMinor,
+  onChangeCountedAmount,
   onConfirm,
   onClose,
 }: RejectSheetProps) {
   const { noun, commonRejectionReasons } = getKindView(submission.kind);
   const [hasAttempted, setHasAttempted] = useState(false);
   const trimmedReason = reason.trim();
+  const isCountMissing = submission.kind === 'handover' && countedAmountMinor === null;
 
   function confirmRejection(): void {
     setHasAttempted(true);
-    if (trimmedReason) onConfirm({ decision: 'reject', reason: trimmedReason });
-  }
-
-  function appendReason(sentence: string): void {
-    onChangeReason(`${trimmedReason} ${sentence}.`.trimStart().slice(0, MAX_REASON_LENGTH));
+    if (!trimmedReason || isCountMissing) return;
+    onConfirm({
+      decision: 'reject',
+      reason: trimmedReason,
+      countedAmountMinor: countedAmountMinor ?? undefined,
+    });
   }
 
   return (
@@ -50,26 +53,21 @@ export function RejectSheet({
       onClose={onClose}
       footer={<Button label="Continue" onPress={confirmRejection} />}
     >
-      <TextField
-        multiline
-        label="Reason"
+      {submission.kind === 'handover' ? (
+        <CountedAmountField
+          declaredMinor={submission.amountMinor}
+          value={countedAmountMinor}
+          onChange={onChangeCountedAmount}
+          error={hasAttempted && isCountMissing ? 'Enter the amount that you counted.' : undefined}
+        />
+      ) : null}
+      <ReasonField
         value={reason}
-        onChangeText={onChangeReason}
-        maxLength={MAX_REASON_LENGTH}
+        onChange={onChangeReason}
+        suggestions={commonRejectionReasons}
         hint={`${getFirstName(submission.agentName)} will read this, so say what to correct.`}
         error={hasAttempted && !trimmedReason ? 'Give a reason for the rejection.' : undefined}
       />
-      <WrapRow style={styles.suggestions}>
-        {commonRejectionReasons
-          .filter((sentence) => !reason.includes(sentence))
-          .map((sentence) => (
-            <Chip key={sentence} icon="add" label={sentence} onPress={() => appendReason(sentence)} />
-          ))}
-      </WrapRow>
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  suggestions: { rowGap: 0 },
-});

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { HandoverDetails, HandoverFigures } from '@/components/cash/HandoverDetails';
+import { RequestStatement, TransactionRequestDetails } from '@/components/cash/TransactionRequestDetails';
 import { AccountOpeningDetails, RequestedAccount } from '@/components/submissions/AccountOpeningDetails';
 import { LoanDetails, LoanTerms } from '@/components/submissions/LoanDetails';
 import { MerchantDetails, MerchantIdentity } from '@/components/submissions/MerchantDetails';
@@ -65,6 +67,39 @@ const KIND_VIEWS: { [Kind in SubmissionKind]: KindView<Extract<SubmissionDetail,
     getSubject: (merchant) => merchant.businessName,
     renderHighlights: (merchant) => <MerchantIdentity merchant={merchant} />,
     renderDetails: (merchant) => <MerchantDetails merchant={merchant} />,
+  },
+  handover: {
+    title: 'Cash handover',
+    shortLabel: 'Handover',
+    pluralLabel: 'Handovers',
+    noun: 'handover',
+    icon: 'wallet',
+    commonRejectionReasons: ['The count doesn’t match', 'A note is damaged or fake'],
+    getSubject: (handover) => handover.agentName,
+    renderHighlights: (handover) => <HandoverFigures handover={handover} />,
+    renderDetails: (handover) => <HandoverDetails handover={handover} />,
+  },
+  reversal: {
+    title: 'Reversal',
+    shortLabel: 'Reversal',
+    pluralLabel: 'Reversals',
+    noun: 'reversal',
+    icon: 'arrow-undo',
+    commonRejectionReasons: ['The transaction is correct', 'The customer doesn’t agree'],
+    getSubject: (reversal) => reversal.transaction.customerName,
+    renderHighlights: (reversal) => <RequestStatement request={reversal} />,
+    renderDetails: (reversal) => <TransactionRequestDetails request={reversal} />,
+  },
+  cash_return: {
+    title: 'Cash return',
+    shortLabel: 'Cash return',
+    pluralLabel: 'Cash returns',
+    noun: 'cash return',
+    icon: 'hand-left',
+    commonRejectionReasons: ['The customer hasn’t received it', 'The customer couldn’t be reached'],
+    getSubject: (cashReturn) => cashReturn.transaction.customerName,
+    renderHighlights: (cashReturn) => <RequestStatement request={cashReturn} />,
+    renderDetails: (cashReturn) => <TransactionRequestDetails request={cashReturn} />,
   },
 };
 

@@ -30,5 +30,8 @@ export function renderNextAction(submission: SubmissionDetail, agentId: string) 
       <Button label="Apply for a loan" onPress={() => router.push(`/loan-application?merchantId=${id}`)} />
     );
   }
+  if (status === 'rejected' && submission.kind === 'handover' && submission.agentId === agentId) {
+    return <Button label="Go to Cash handover" onPress={() => router.navigate('/cash')} />;
+  }
   return null;
 }

@@ -25,7 +25,7 @@ function usePostDecision(id: string) {
       queryClient.setQueryData<Approval>(['approvals', 'detail', id], { submission, blockers: [] });
       // Only for a new account, because this also downloads the customer cache.
       if (submission.kind === 'account_opening' && submission.accountNumber) {
-        void queryClient.invalidateQueries({ queryKey: ['customers'] });
+        void queryClient.invalidateQueries({ queryKey: ['customers', 'cash', 'transactions'] });
       }
     },
     // After a failure too: another supervisor may have decided, or only the response was lost.
@@ -44,6 +44,7 @@ export function useDecisionFlow(id: string) {
   const mutation = usePostDecision(id);
   const [decision, setDecision] = useState<DecisionFields | null>(null);
   const [rejectionReason, setRejectionReason] = useState('');
+  const [countedAmountMinor, setCountedAmountMinor] = useState<number | null>(null);
 
   const isSubmitted = query.data?.submission.status === 'submitted';
   const pendingDecision = isSubmitted ? decision : null;
@@ -60,6 +61,8 @@ export function useDecisionFlow(id: string) {
     isFinished: decision !== null && !isSubmitted,
     rejectionReason,
     setRejectionReason,
+    countedAmountMinor,
+    setCountedAmountMinor,
     startDecision: setDecision,
     sendDecision: mutation.mutateAsync,
     goBack,

@@ -2,6 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { useApi } from '@/context/ServicesContext';
 import { type ApprovalListQuery, listApprovals } from '@/lib/api/approvals';
+import { listHandovers } from '@/lib/api/cash';
 import { listSubmissions, type SubmissionListQuery, type SubmissionSummary } from '@/lib/api/submissions';
 
 interface SummaryPage {
@@ -33,4 +34,10 @@ export function useSubmissionList(query: SubmissionListQuery): SubmissionPages {
 export function useApprovalList(query: ApprovalListQuery): SubmissionPages {
   const api = useApi();
   return useSummaryPages(['approvals', 'list', query], (cursor) => listApprovals(api, { ...query, cursor }));
+}
+
+/** One agent's handovers, newest first. */
+export function useHandoverList(agentId: string): SubmissionPages {
+  const api = useApi();
+  return useSummaryPages(['cash', 'handovers', agentId], (cursor) => listHandovers(api, { agentId, cursor }));
 }
