@@ -4,7 +4,6 @@ import secrets
 from time import perf_counter
 
 import structlog
-from starlette.routing import Mount
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 logger = structlog.get_logger()
@@ -47,9 +46,8 @@ class RequestLogMiddleware:
 
 
 def _get_route_template(scope: Scope) -> str | None:
-    """Return None for an unmatched request: a path can hold an account number or a receipt code."""
-    route = scope.get("route")
-    if route is None:
-        return None
-    template = "/{path}" if isinstance(route, Mount) else route.path
-    return f"{scope.get('root_path', '')}{template}"
+    """Never return the path itself, which can hold an account number or a receipt code."""
+    mount_path = scope.get("root_path", "")
+    if "route" in scope:
+        return f"{mount_path}{scope['route'].path}"
+    return f"{mount_path}/{{path}}" if mount_path else None
