@@ -11,6 +11,8 @@ from sqlalchemy.orm import Session, sessionmaker
 BUSY_TIMEOUT_SECONDS = 10
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_SIZE = 10
+# With SQLite's default of 2 MB, a large import rewrites each index page many times.
+WRITER_CACHE_KIBIBYTE_COUNT = 64 * 1024
 
 
 class Database:
@@ -27,6 +29,7 @@ class Database:
         if self.is_sqlite:
             self.read_engine = _create_sqlite_engine(url, POOL_SIZE, "BEGIN")
             self.write_engine = _create_sqlite_engine(url, 1, "BEGIN IMMEDIATE")
+            event.listen(self.write_engine, "connect", _enlarge_sqlite_cache)
         else:
             self.read_engine = _create_postgresql_engine(url)
             self.write_engine = _create_postgresql_engine(url)
@@ -90,6 +93,10 @@ def _create_sqlite_engine(url: URL, pool_size: int, begin_statement: str) -> Eng
         connection.exec_driver_sql(begin_statement)
 
     return engine
+
+
+def _enlarge_sqlite_cache(connection: SqliteConnection, _record: object) -> None:
+    connection.execute(f"PRAGMA cache_size = -{WRITER_CACHE_KIBIBYTE_COUNT}")
 
 
 def _create_postgresql_engine(url: URL) -> Engine:

@@ -2,6 +2,7 @@
 
 import re
 from datetime import date
+from functools import lru_cache
 from typing import Annotated
 
 from dateutil.relativedelta import relativedelta
@@ -47,9 +48,16 @@ Address = Annotated[UserText, StringConstraints(min_length=1, max_length=200)]
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
 
 
+@lru_cache
+def _subtract_years(day: date, year_count: int) -> date:
+    """Cached, because an import asks for the same two dates on every row."""
+    result: date = day - relativedelta(years=year_count)
+    return result
+
+
 def validate_date_of_birth(date_of_birth: date, business_date: date) -> None:
     """Someone born on 29 February comes of age on 1 March in a common year."""
-    if date_of_birth > business_date - relativedelta(years=MIN_AGE_YEARS):
+    if date_of_birth > _subtract_years(business_date, MIN_AGE_YEARS):
         raise InvalidFieldError("dateOfBirth", "under_age", f"the customer must be {MIN_AGE_YEARS} or older")
-    if date_of_birth < business_date - relativedelta(years=MAX_AGE_YEARS):
+    if date_of_birth < _subtract_years(business_date, MAX_AGE_YEARS):
         raise InvalidFieldError("dateOfBirth", "too_old", f"the customer must be {MAX_AGE_YEARS} or younger")

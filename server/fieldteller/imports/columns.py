@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass
+from functools import lru_cache
 
 
 @dataclass(frozen=True)
@@ -30,6 +31,7 @@ COLUMNS = (
 HEADINGS = {column.name: column.heading for column in COLUMNS}
 
 
+@lru_cache
 def fold_label(label: str) -> str:
     """Return `label` without case, spaces or punctuation."""
     return re.sub(r"[\W_]+", "", label.casefold())
