@@ -31,6 +31,7 @@ from fieldteller.merchants.routes import router as merchants_router
 from fieldteller.middleware.body_limit import BodyLimitMiddleware
 from fieldteller.middleware.response_headers import ResponseHeadersMiddleware
 from fieldteller.pin.routes import router as pin_router
+from fieldteller.receipts.app import create_receipts_app
 from fieldteller.settings import Settings
 from fieldteller.transactions.routes import router as transactions_router
 from fieldteller.uploads.routes import router as uploads_router
@@ -84,6 +85,7 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
     for router in ROUTERS:
         app.include_router(router)
     app.mount("/admin", create_admin_app(app))
+    app.mount("/r", create_receipts_app(app))
     app.add_middleware(GZipMiddleware, minimum_size=1000, compresslevel=6)
     app.add_middleware(BodyLimitMiddleware, max_byte_count=MAX_BODY_BYTE_COUNT)
     app.add_middleware(ResponseHeadersMiddleware, is_https=settings.public_url.startswith("https://"))

@@ -22,15 +22,15 @@ PAGE_HEADERS = {
     "X-Robots-Tag": "noindex",
 }
 
-_environment = Environment(
+environment = Environment(
     loader=PackageLoader("fieldteller.admin"),
     autoescape=True,
     undefined=StrictUndefined,
     trim_blocks=True,
     lstrip_blocks=True,
 )
-_environment.filters.update(FILTERS)
-_environment.globals.update(navigation=NAVIGATION, idle_timeout_seconds=IDLE_TIMEOUT.seconds)
+environment.filters.update(FILTERS)
+environment.globals.update(navigation=NAVIGATION, idle_timeout_seconds=IDLE_TIMEOUT.seconds)
 
 
 def create_download_headers(file_name: str) -> dict[str, str]:
@@ -38,4 +38,4 @@ def create_download_headers(file_name: str) -> dict[str, str]:
 
 
 def render_page(template_name: str, values: Mapping[str, Any], status_code: int) -> HTMLResponse:
-    return HTMLResponse(_environment.get_template(template_name).render(values), status_code, PAGE_HEADERS)
+    return HTMLResponse(environment.get_template(template_name).render(values), status_code, PAGE_HEADERS)

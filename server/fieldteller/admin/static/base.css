@@ -1,22 +1,23 @@
-/* Tokens, type and utility classes. /admin/brand.css overrides --brand. */
+/* Tokens, type and utility classes. /admin/brand.css overrides --brand.
+   The receipt check inlines this file and components.css, so addresses are absolute. */
 
 @font-face {
   font-family: Outfit;
   font-weight: 400;
   font-display: swap;
-  src: url('fonts/Outfit_400Regular.ttf');
+  src: url('/admin/static/fonts/Outfit_400Regular.ttf');
 }
 @font-face {
   font-family: Outfit;
   font-weight: 600;
   font-display: swap;
-  src: url('fonts/Outfit_600SemiBold.ttf');
+  src: url('/admin/static/fonts/Outfit_600SemiBold.ttf');
 }
 @font-face {
   font-family: Outfit;
   font-weight: 700;
   font-display: swap;
-  src: url('fonts/Outfit_700Bold.ttf');
+  src: url('/admin/static/fonts/Outfit_700Bold.ttf');
 }
 
 :root {

@@ -1,0 +1,48 @@
+"""Builds the receipt check, a separate application with HTML errors that is mounted at /r."""
+
+import structlog
+from fastapi import FastAPI, Request, Response
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from starlette.exceptions import HTTPException
+
+from fieldteller.errors import ApiError, ErrorCode
+from fieldteller.receipts.pages import INVALID, TOO_MANY_REQUESTS, UNAVAILABLE, render_outcome
+from fieldteller.receipts.routes import load_bank, router
+from fieldteller.receipts.service import ADDRESS_LIMIT
+
+logger = structlog.get_logger()
+
+
+def create_receipts_app(parent: FastAPI) -> FastAPI:
+    app = FastAPI(
+        openapi_url=None,
+        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
+    )
+    app.state = parent.state
+    app.include_router(router)
+
+    @app.exception_handler(ApiError)
+    def handle_rate_limit(request: Request, error: ApiError) -> Response:
+        if error.code != ErrorCode.RATE_LIMITED:
+            raise error
+        response = render_outcome(TOO_MANY_REQUESTS, load_bank(request.app.state.context))
+        response.headers["Retry-After"] = str(ADDRESS_LIMIT.window.seconds)
+        return response
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_exception(_request: Request, error: HTTPException) -> Response:
+        return render_outcome(INVALID._replace(status_code=error.status_code))
+
+    @app.exception_handler(OperationalError)
+    @app.exception_handler(PoolTimeoutError)
+    @app.exception_handler(OSError)
+    async def handle_storage_error(_request: Request, error: Exception) -> Response:
+        logger.error("storage_unavailable", error_type=type(getattr(error, "orig", error)).__name__)
+        return render_outcome(UNAVAILABLE)
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:
+        return render_outcome(UNAVAILABLE._replace(status_code=500))
+
+    return app
