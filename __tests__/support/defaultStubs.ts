@@ -1,7 +1,14 @@
 import type { CollectionRequest, CustomerSummary, Profile, Schemas } from '@/lib/api/types';
 import { getBusinessDate } from '@/lib/dates';
 
-import { createBranding, createId, createTotals, TEST_PIN, TEST_TIME_ZONE } from './factories';
+import {
+  createBranding,
+  createCashPosition,
+  createId,
+  createTotals,
+  TEST_PIN,
+  TEST_TIME_ZONE,
+} from './factories';
 import { type RecordedRequest, respondWith, respondWithError, type Stubs } from './httpStub';
 
 export const TEST_SIGNING_KEY = '0b'.repeat(32);
@@ -68,6 +75,8 @@ export function createDefaultStubs(agent: Profile, customers: CustomerSummary[] 
     'GET /transactions': EMPTY_PAGE,
     'GET /transactions/summary': { count: 0, amountMinor: 0 },
     'GET /transactions/totals': () => createTotals(),
+    'GET /cash': createCashPosition({ agentId: agent.id }),
+    'GET /cash/agents': EMPTY_PAGE,
     'POST /transactions': acceptCollection,
     'POST /transactions/batch': acceptBatch,
   };

@@ -107,6 +107,26 @@ export function createTotals(overrides: Partial<ServerTotals> = {}): ServerTotal
   };
 }
 
+export function createCashPosition(
+  overrides: Partial<Schemas['CashPosition']> = {},
+): Schemas['CashPosition'] {
+  const { id, name, branchId, branchName } = createProfile();
+  return {
+    agentId: id,
+    agentName: name,
+    isActive: true,
+    branchId,
+    branchName,
+    cashOnHandMinor: 0,
+    heldSince: null,
+    owedToCustomersMinor: 0,
+    openHandoverId: null,
+    owedCollections: [],
+    storedQueuedIds: [],
+    ...overrides,
+  };
+}
+
 /** The argument of `services.collections.submit`, for a collection of 20.00 with the correct PIN. */
 export function createCollectionInput(overrides: Partial<CollectionInput> = {}): CollectionInput {
   return {

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 
+import { OwedCashBanners } from '@/components/cash/OwedCashBanners';
 import { UnconfirmedTransferBanner } from '@/components/transfer/UnconfirmedTransferBanner';
 import { Banner } from '@/components/ui/Banner';
 import { useQueue } from '@/hooks/queue/useQueue';
@@ -19,6 +20,7 @@ export function HomeBanners() {
   return (
     <>
       <UnconfirmedTransferBanner />
+      <OwedCashBanners />
       {items.length > 0 ? (
         <Banner
           tone={hasStoppedItem ? 'danger' : 'warning'}

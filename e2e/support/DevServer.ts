@@ -1,4 +1,4 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -79,6 +79,16 @@ export class DevServer {
   async dispose(): Promise<void> {
     await this.stop();
     await rm(this.dataDirectory, { recursive: true, force: true });
+  }
+
+  /** Returns the output of `fieldteller verify-ledger`, and throws when it exits with a failure. */
+  verifyLedger(): string {
+    const env = { ...process.env, DATA_DIRECTORY: this.dataDirectory };
+    return execFileSync(getPythonPath(), ['-m', 'fieldteller', 'verify-ledger'], {
+      cwd: PROJECT_ROOT,
+      env,
+      encoding: 'utf8',
+    });
   }
 
   setFaults(faults: Faults): Promise<void> {

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { RequestReversalButton, TransactionCashNotice } from '@/components/cash/TransactionCash';
 import { PendingSyncBanner } from '@/components/history/PendingSyncBanner';
 import { ReceiptSkeleton } from '@/components/history/ReceiptSkeleton';
 import { TransactionDetails } from '@/components/history/TransactionDetails';
@@ -38,8 +39,10 @@ export default function TransactionScreen() {
       }
     >
       <PendingSyncBanner transaction={transaction} />
+      <TransactionCashNotice transaction={transaction} />
       <TransactionReceipt ref={receiptRef} transaction={transaction} />
       <TransactionDetails transaction={transaction} />
+      <RequestReversalButton transaction={transaction} />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ from sqlalchemy import exists, select
 
 from dev.server.seed.administrators import seed_administrators
 from dev.server.seed.bank import seed_bank
+from dev.server.seed.cash import seed_cash
 from dev.server.seed.customers import seed_customers
 from dev.server.seed.submissions import seed_submissions
 from dev.server.seed.transactions import seed_transactions
@@ -23,3 +24,4 @@ def seed_empty_database(context: AppContext, *, is_bank_empty: bool = False) -> 
         seed_customers(db, agents)
         seed_transactions(db, context.settings, agents)
         seed_submissions(db, context.settings, agents)
+        seed_cash(db, agents)

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+
+import { getHandoverHref } from '@/components/cash/routes';
+import type { ReceiptStatus } from '@/components/receipt/ReceiptFrame';
+import { AmountText } from '@/components/ui/AmountText';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow, type RowPosition } from '@/components/ui/ListRow';
+import { Pill } from '@/components/ui/Pill';
+import { colors } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useScreenSize } from '@/hooks/useScreenSize';
+import type { SubmissionStatus, SubmissionSummary } from '@/lib/api/submissions';
+
+export const HANDOVER_STATUSES: Record<SubmissionStatus, Required<ReceiptStatus>> = {
+  submitted: { label: 'Declared', tone: 'info', icon: 'time' },
+  approved: { label: 'Received', tone: 'success', icon: 'checkmark-circle' },
+  rejected: { label: 'Rejected', tone: 'danger', icon: 'close-circle' },
+};
+
+export function HandoverRow({ handover, position }: { handover: SubmissionSummary; position?: RowPosition }) {
+  const { formatDayLabel, formatMoney, formatTime, getBusinessDate } = useFormatters();
+  const { isNarrow } = useScreenSize();
+  const { status, createdAt, decidedByName } = handover;
+  const { label, tone, icon } = HANDOVER_STATUSES[status];
+  const amountMinor = handover.amountMinor ?? 0;
+  const day = formatDayLabel(getBusinessDate(createdAt));
+  const subtitle = `${formatTime(createdAt)} · ${decidedByName ?? 'Not counted yet'}`;
+
+  return (
+    <ListRow
+      title={day}
+      subtitle={subtitle}
+      leading={<IconTile icon={icon} tone={tone} size={isNarrow ? 32 : 40} />}
+      trailing={
+        <>
+          <AmountText
+            amountMinor={amountMinor}
+            hasCurrency={false}
+            color={status === 'rejected' ? colors.secondary : undefined}
+          />
+          <Pill label={label} tone={tone} />
+        </>
+      }
+      position={position}
+      aria-label={[day, formatMoney(amountMinor), label, subtitle].join(', ')}
+      onPress={() => router.push(getHandoverHref(handover))}
+    />
+  );
+}
