@@ -22,7 +22,7 @@ function RejectionBanner({ handover }: { handover: HandoverDetail }) {
     <Banner
       tone="danger"
       title="Handover rejected."
-      message={`${counter} counted ${formatMoney(handover.countedAmountMinor ?? 0)} of the ${formatMoney(handover.amountMinor)} declared.`}
+      message={`${counter} counted ${formatMoney(handover.countedAmountMinor ?? 0)}; ${formatMoney(handover.amountMinor)} was declared.`}
       onPress={() => router.push(getHandoverHref(handover))}
     />
   );

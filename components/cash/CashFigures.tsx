@@ -20,7 +20,7 @@ export function useOwedFigure(owedMinor: number): SummaryFigure {
   return {
     label: 'Owed to customers',
     value: formatAmount(owedMinor),
-    icon: 'hand-left-outline',
+    icon: 'cash-outline',
     color: owedMinor > 0 ? colors.danger : undefined,
   };
 }

@@ -21,7 +21,7 @@ const OUTCOME_OPTIONS = [
     value: 'returned',
     label: CASH_RETURN_OUTCOME_LABELS.returned,
     description: 'The customer has the cash back',
-    icon: 'hand-left',
+    icon: 'cash',
   },
   {
     value: 'never_taken',
@@ -55,9 +55,11 @@ export function CashReturnRequest({ transactionId, agentId }: { transactionId: s
   }
 
   if (!owed) {
+    // A cached position may predate this collection's failure, so it proves nothing.
+    const currentQuery = query.isFetching || query.isError ? { ...query, data: undefined } : query;
     return (
       <CashRequestSteps {...stepProps}>
-        <QueryState query={query.isFetching ? { ...query, data: undefined } : query}>
+        <QueryState query={currentQuery}>
           {() => (
             <EmptyState
               icon="checkmark-done"

@@ -44,17 +44,15 @@ export function OwedCashActions({ transaction, state }: { transaction: Transacti
       {isOwn && state.canCollectAgain ? (
         <Button
           label="Collect again"
-          variant="secondary"
+          variant="link"
           size="small"
-          style={styles.button}
           onPress={() => router.push(`/collect?originalTransactionId=${id}`)}
         />
       ) : null}
       <Button
         label="Cash returned or never taken"
-        variant="secondary"
+        variant="link"
         size="small"
-        style={styles.button}
         onPress={() => router.push(`/cash/return?transactionId=${id}&agentId=${agentId}`)}
       />
     </View>
@@ -62,6 +60,12 @@ export function OwedCashActions({ transaction, state }: { transaction: Transacti
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, maxWidth: '100%' },
+  // The buttons' touch targets overlap the parent's padding.
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+    marginVertical: -spacing.md,
+  },
 });

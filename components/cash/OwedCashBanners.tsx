@@ -14,7 +14,7 @@ export function OwedCashBanners() {
   const ownMinor = useCashPosition(id).data?.owedToCustomersMinor ?? 0;
   const otherAgents = useBranchCash().data?.filter(({ agentId }) => agentId !== id) ?? [];
   const othersMinor = summariseAgentCash(otherAgents).owedToCustomersMinor;
-  const appearance = { tone: 'danger', icon: 'hand-left-outline' } as const;
+  const appearance = { tone: 'danger', icon: 'cash-outline' } as const;
 
   return (
     <>

@@ -35,5 +35,5 @@ export function OwedCollections({ position }: { position: CashPosition }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { padding: spacing.md },
+  actions: { paddingHorizontal: 14, paddingVertical: spacing.md },
 });

@@ -54,6 +54,9 @@ export function TransactionRequestDetails({ request }: { request: TransactionReq
         {transaction.fromAccount ? (
           <DetailRow label="From account" value={formatAccountNumber(transaction.fromAccount)} />
         ) : null}
+        {transaction.type === 'transfer' ? (
+          <DetailRow label="Paid to" value={transaction.toCustomerName} />
+        ) : null}
         <DetailRow label="To account" value={formatAccountNumber(transaction.toAccount)} />
         {transaction.reference ? <DetailRow label="Reference" value={transaction.reference} /> : null}
         <DetailRow label="Receipt no." value={formatReceiptNumber(transaction.id)} />
