@@ -47,7 +47,8 @@ OUTCOMES_BY_STATUS = {
         "time",
         "warning",
         "Not yet received",
-        "This receipt is genuine, but the agent’s phone has not sent it to the bank. You can send it yourself.",
+        "This receipt is genuine, but the agent’s phone has not sent it to the bank. "
+        "You can send it yourself.",
     ),
 }
 INVALID = Outcome(

@@ -32,6 +32,7 @@ footer {
   width: 44px;
   height: 44px;
   margin-right: 12px;
+  padding: 2px;
   background: var(--card);
   color: var(--brand);
   font-size: 20px;
@@ -52,6 +53,7 @@ footer {
 .verdict {
   padding: 32px 20px 24px;
   text-align: center;
+  text-wrap: balance;
 }
 .seal {
   display: flex;
@@ -70,7 +72,8 @@ footer {
 }
 .verdict .large-amount {
   margin-top: 8px;
-  font-size: 40px;
+  font-size: 36px;
+  font-size: min(11.5vw, 46px);
 }
 .verdict .is-long {
   font-size: 26px;
