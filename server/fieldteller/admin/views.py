@@ -8,6 +8,7 @@ from typing import Annotated, Any
 
 from fastapi import Depends, Request, Response
 from fastapi.responses import RedirectResponse
+from python_multipart.multipart import parse_options_header
 from starlette.datastructures import FormData
 
 from fieldteller.admin import cookies
@@ -78,10 +79,18 @@ class AdministratorView(View):
         return super().render(template_name, status_code, current_administrator=self.administrator, **values)
 
 
+def _check_charset(request: Request) -> None:
+    """Starlette decodes with any codec that the client names, and some yield text that cannot be stored."""
+    _media_type, parameters = parse_options_header(request.headers.get("content-type"))
+    if parameters.get(b"charset", b"utf-8").lower() != b"utf-8":
+        raise ApiError(ErrorCode.INVALID_REQUEST, "the charset of a form must be utf-8")
+
+
 async def read_form_data(request: Request, context: Context) -> AsyncIterator[FormData | None]:
     if request.method != "POST":
         yield None
         return
+    _check_charset(request)
     async with request.form(max_files=1, max_fields=MAX_FORM_FIELD_COUNT) as form_data:
         session_token = request.cookies.get(cookies.SESSION_COOKIE, "")
         expected_token = cookies.create_csrf_token(context.settings, session_token)

@@ -5,7 +5,7 @@
 {% block content %}
 <p class="secondary centred">We sent you a code. It works for 5 minutes.</p>
 {% call forms.post_form(form, action="/admin/sign-in/code") %}
-  {{ forms.field(form.code, class="code-input") }}
+  {{ forms.field(form.code, class="code-input", value="") }}
   <button class="button button-primary">Continue</button>
 {% endcall %}
 <div class="actions actions-spread">
