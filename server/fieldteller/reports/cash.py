@@ -9,11 +9,16 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from fieldteller.agents.models import Agent
+from fieldteller.approvals.queries import list_agent_submissions
+from fieldteller.approvals.schemas import SubmissionListQuery
 from fieldteller.bank.models import Branch
+from fieldteller.cash import handovers
 from fieldteller.cash.models import Handover
 from fieldteller.cash.positions import list_agent_cash
-from fieldteller.cash.schemas import AgentCash
+from fieldteller.cash.schemas import AgentCash, HandoverDetail
 from fieldteller.ledger.service import get_balances
+from fieldteller.submissions.models import SubmissionKind
+from fieldteller.submissions.queries import get_submission_fields
 
 
 class AgentCashRow(AgentCash):
@@ -78,6 +83,13 @@ def create_cash_report(db: Session, branches: Sequence[Branch]) -> CashReport:
 def get_agent_cash(db: Session, agent_id: str) -> AgentCashRow:
     [row] = _add_handover_amounts(db, list_agent_cash(db, Agent.id == agent_id))
     return row
+
+
+def list_latest_handovers(db: Session, agent_id: str, count: int) -> list[HandoverDetail]:
+    page = list_agent_submissions(
+        db, agent_id, SubmissionListQuery(kind=SubmissionKind.HANDOVER, limit=count)
+    )
+    return [handovers.load_detail(db, get_submission_fields(db, summary.id)) for summary in page.items]
 
 
 def _add_handover_amounts(db: Session, items: Sequence[AgentCash]) -> list[AgentCashRow]:

@@ -94,11 +94,13 @@ def test_agent_page_shows_the_same_figures(browser, device, collection):
     )
 
 
-def test_agent_page_lists_a_rejected_handover(browser, device, supervisor, collection):
+def test_agent_page_lists_a_rejected_handover_with_the_amount_counted(
+    browser, device, supervisor, collection
+):
     reject_submission(supervisor, request_handover(device, 200_00).json(), countedAmountMinor=150_00)
 
     text = get_text(browser.get(f"/agents/{device.agent.id}"))
-    assert f"Rejected Counted by {supervisor.agent.name} 200.00" in text
+    assert f"Rejected {supervisor.agent.name} counted 150.00 200.00" in text
 
 
 def test_audit_log_names_the_handover_its_agent_and_its_amount(

@@ -6,7 +6,9 @@ BAD_INPUT_EXAMPLE_COUNT sets the number of generated requests for each route.
 import json
 import os
 import re
+from base64 import urlsafe_b64encode
 from copy import deepcopy
+from dataclasses import replace
 from functools import reduce
 from operator import getitem
 
@@ -16,10 +18,15 @@ from fastapi import WebSocketDisconnect
 from hypothesis import strategies as st
 
 from fieldteller.admin.cookies import SESSION_COOKIE
+from fieldteller.clock import EPOCH, convert_from_epoch_ms, convert_to_epoch_ms
 from fieldteller.live.routes import CloseCode
+from fieldteller.receipts import service as receipts_service
+from fieldteller.schemas import MAX_AMOUNT_MINOR
+from fieldteller.transactions.receipt_codes import COLLECTION_FORMAT, TRANSFER_FORMAT
 from tests.support.api_requests import API_REQUESTS
-from tests.support.bad_values import ARBITRARY_VALUES, list_edge_values
+from tests.support.bad_values import ARBITRARY_VALUES, UNKNOWN_ID, list_edge_values
 from tests.support.page_requests import PAGE_REQUESTS
+from tests.support.receipts import create_receipt_path
 from tests.support.route_requests import (
     add_access_token,
     add_session_cookie,
@@ -45,6 +52,7 @@ MALFORMED_BODIES = [
     ("multipart/form-data; boundary=a; charset=undefined", CSRF_PART),
     ("multipart/form-data; boundary=a; charset=utf-7", CSRF_PART),
 ]
+MAX_SIGNED_AT_MS = convert_to_epoch_ms(EPOCH.replace(year=9999)) - 1
 PROPERTY_SETTINGS = hypothesis.settings(
     max_examples=int(os.environ.get("BAD_INPUT_EXAMPLE_COUNT", "5")),
     derandomize=True,
@@ -52,6 +60,13 @@ PROPERTY_SETTINGS = hypothesis.settings(
     database=None,
     suppress_health_check=list(hypothesis.HealthCheck),
 )
+
+
+@pytest.fixture(autouse=True)
+def raise_receipt_rate_limit(monkeypatch):
+    """A rate-limited request would never reach the code under test."""
+    rate_limit = replace(receipts_service.ADDRESS_LIMIT, max_attempt_count=10**9)
+    monkeypatch.setattr(receipts_service, "ADDRESS_LIMIT", rate_limit)
 
 
 def create_supervisor(scenario):
@@ -178,6 +193,42 @@ def test_valid_requests_hold_every_documented_field(client, factory):
         }
 
     assert {route: fields for route, fields in missing_fields.items() if fields} == {}
+
+
+@pytest.mark.parametrize("id_field_name", ["enrolmentId", "sessionId", "accountId", "originalTransactionId"])
+@PROPERTY_SETTINGS
+@hypothesis.given(st.integers(1, MAX_AMOUNT_MINOR), st.integers(0, MAX_SIGNED_AT_MS))
+@hypothesis.example(MAX_AMOUNT_MINOR, MAX_SIGNED_AT_MS)
+@hypothesis.example(1, 0)
+def test_correctly_signed_bad_values(client, factory, id_field_name, amount_minor, signed_at_ms):
+    """A mutated signed field fails at the signature, so these values are signed to reach the posting rules."""
+    scenario = Scenario(factory)
+    collection = scenario.owner.sign_collection(
+        scenario.account,
+        amount_minor,
+        created_at=convert_from_epoch_ms(signed_at_ms),
+        **{id_field_name: UNKNOWN_ID},
+    )
+    receipt_path = create_receipt_path(collection)
+
+    responses = [
+        client.get(receipt_path),
+        client.post(receipt_path),
+        scenario.owner.post("/transactions", collection),
+    ]
+
+    assert max(response.status_code for response in responses) < 500
+
+
+@PROPERTY_SETTINGS
+@hypothesis.given(
+    st.sampled_from([COLLECTION_FORMAT, TRANSFER_FORMAT]), st.binary(min_size=100, max_size=130)
+)
+@hypothesis.example(COLLECTION_FORMAT, b"\xff" * 108)
+def test_arbitrary_receipt_content_is_invalid(client, code_format, content):
+    code = urlsafe_b64encode(code_format + content).rstrip(b"=").decode()
+
+    assert client.get(f"/r/{code}").status_code == 404
 
 
 @pytest.mark.parametrize("path", ["/auth/me", "/admin/", "/admin/sign-in"])

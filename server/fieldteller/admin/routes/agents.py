@@ -8,21 +8,18 @@ from fieldteller.agents import administration, directory
 from fieldteller.agents.administration import AgentFields
 from fieldteller.agents.models import Agent
 from fieldteller.agents.service import get_profile
-from fieldteller.approvals.queries import list_agent_submissions
-from fieldteller.approvals.schemas import SubmissionListQuery
 from fieldteller.bank.branches import list_branches
 from fieldteller.bank.service import get_current_business_date
 from fieldteller.invitations.service import list_invited_user_ids
 from fieldteller.pagination import PageQuery
 from fieldteller.reports import collections
-from fieldteller.reports.cash import get_agent_cash
+from fieldteller.reports.cash import get_agent_cash, list_latest_handovers
 from fieldteller.schemas import Id
-from fieldteller.submissions.models import SubmissionKind
 from fieldteller.transactions.models import Transaction
 from fieldteller.transactions.queries import fetch_transaction_page
 
 RECENT_TRANSACTION_COUNT = 7
-RECENT_HANDOVERS_QUERY = SubmissionListQuery(kind=SubmissionKind.HANDOVER, limit=3)
+RECENT_HANDOVER_COUNT = 3
 
 router = APIRouter(prefix="/agents")
 
@@ -85,7 +82,7 @@ def show_agent(view: SignedInView, agent_id: Id) -> Response:
             chart=create_chart(totals_by_date, view.bank.minor_units),
             transactions=recent_page.items,
             cash=get_agent_cash(db, agent_id),
-            handovers=list_agent_submissions(db, agent_id, RECENT_HANDOVERS_QUERY).items,
+            handovers=list_latest_handovers(db, agent_id, RECENT_HANDOVER_COUNT),
         )
 
 

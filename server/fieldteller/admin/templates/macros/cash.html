@@ -44,7 +44,12 @@
   <ul class="rows">
     {% for handover in handovers %}
     {% set title, icon_name, tone = styles[handover.status] %}
-    {% set subtitle = ("Counted by " ~ handover.decided_by_name) if handover.decided_by_name else ("Declared by " ~ handover.requester_name) %}
+    {% set subtitle %}
+      {% if handover.status == "rejected" %}{{ handover.decided_by_name }} counted {{ handover.counted_amount_minor | amount }}
+      {% elif handover.status == "approved" %}Counted by {{ handover.decided_by_name }}
+      {% else %}Declared by {{ handover.requester_name }}
+      {% endif %}
+    {% endset %}
     <li>
       {{ ui.identity(ui.icon_tile(icon_name, tone), title, subtitle) }}
       <div class="number"><strong>{{ handover.amount_minor | amount }}</strong><p class="note">{{ (handover.decided_at or handover.created_at) | time }}</p></div>
