@@ -26,6 +26,7 @@ def records():
     [
         ("/customers?q=Wanjiru", "/customers"),
         ("/accounts/Wanjiru/holder", "/accounts/{account_number}/holder"),
+        ("/r/Wanjiru", "/r/{code:path}"),
         ("/admin/invitation?token=Wanjiru", "/admin/invitation"),
         ("/admin/customers/Wanjiru", "/admin/customers/{customer_id}"),
         ("/admin/static/Wanjiru.css", "/admin/static/{path}"),
