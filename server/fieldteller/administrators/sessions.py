@@ -21,32 +21,13 @@ SESSION_LIFETIME = timedelta(hours=12)
 ACTIVITY_RESOLUTION = timedelta(seconds=30)
 
 
-def start_sign_in(context: AppContext, email: str, password: str, client_address: str) -> str:
-    """Check the password, send a code and return the challenge id."""
-    with context.database.read() as db:
-        administrator = db.scalar(
-            select(Administrator).where(Administrator.email == email, Administrator.is_active)
-        )
-    password_hash = administrator.password_hash if administrator else None
-    is_correct = challenges.check_password(context, email, password, password_hash, client_address)
-    if administrator is None or not is_correct:
-        raise ApiError(ErrorCode.INVALID_CREDENTIALS, "email and password match no active administrator")
-    return challenges.create_challenge(context, Audience.BACK_OFFICE, administrator.id, email)
-
-
 def complete_sign_in(context: AppContext, challenge_id: str, code: str) -> str:
     """Return the token of a new session."""
-    administrator_id = challenges.complete_challenge(context, Audience.BACK_OFFICE, challenge_id, code)
-    with context.database.write() as db:
-        administrator = db.get_one(Administrator, administrator_id, with_for_update=True)
-        if not administrator.is_active or administrator.password_hash is None:
-            raise ApiError(
-                ErrorCode.CODE_EXPIRED, f"administrator {administrator_id} lost access during sign-in"
-            )
-        administrator.last_signed_in_at = get_utc_now()
+    with challenges.complete_challenge(context, Audience.BACK_OFFICE, challenge_id, code) as (db, user_id):
+        db.get_one(Administrator, user_id).last_signed_in_at = get_utc_now()
         db.execute(delete(AdministratorSession).where(~_create_open_condition()))
-        record_audit_event(db, "administrator.signed_in", actor_id=administrator_id)
-        return create_session(db, administrator_id)
+        record_audit_event(db, "administrator.signed_in", actor_id=user_id)
+        return create_session(db, user_id)
 
 
 def create_session(db: Session, administrator_id: str) -> str:

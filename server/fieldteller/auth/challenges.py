@@ -2,12 +2,17 @@
 
 import hmac
 import secrets
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import timedelta
+from typing import cast
 
 import structlog
 from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
+from fieldteller.administrators.models import Administrator
+from fieldteller.agents.models import Agent
 from fieldteller.auth.hashing import verify_secret
 from fieldteller.auth.models import Audience, SignInChallenge, SignInCode
 from fieldteller.bank.service import get_bank
@@ -24,7 +29,25 @@ ACCOUNT_FAILURE_LIMIT = RateLimit("failed sign-ins per account", 10, timedelta(m
 # Mobile carriers put many phones behind one address.
 ADDRESS_FAILURE_LIMIT = RateLimit("failed sign-ins per address", 300, timedelta(minutes=15))
 
+User = Agent | Administrator
+USER_MODELS: dict[Audience, type[User]] = {Audience.APP: Agent, Audience.BACK_OFFICE: Administrator}
+
 logger = structlog.get_logger()
+
+
+def start_sign_in(
+    context: AppContext, audience: Audience, email: str, password: str, client_address: str
+) -> str:
+    """Check the password, send a code and return the challenge id."""
+    model = USER_MODELS[audience]
+    with context.database.read() as db:
+        user = cast(User | None, db.scalar(select(model).where(model.email == email, model.is_active)))
+    is_correct = check_password(
+        context, email, password, user.password_hash if user else None, client_address
+    )
+    if user is None or not is_correct:
+        raise _create_credentials_error()
+    return create_challenge(context, audience, user)
 
 
 def check_password(
@@ -42,10 +65,16 @@ def check_password(
     return False
 
 
-def create_challenge(context: AppContext, audience: Audience, user_id: str, email: str) -> str:
-    """Send the first code and return the challenge id."""
-    challenge = SignInChallenge(audience=audience, user_id=user_id, email=email, expires_at=get_utc_now())
+def create_challenge(context: AppContext, audience: Audience, user: User) -> str:
+    """Send the first code and return the challenge id. `user` holds the credentials that were checked."""
+    challenge = SignInChallenge(
+        audience=audience, user_id=user.id, email=user.email, expires_at=get_utc_now()
+    )
     with context.database.write() as db:
+        # A reset deletes the user's challenges, so one that committed during the check is detected here.
+        stored = _lock_user(db, audience, user.id)
+        if not stored.is_active or (stored.email, stored.password_hash) != (user.email, user.password_hash):
+            raise _create_credentials_error()
         db.add(challenge)
         db.flush()
         mail = _add_code(context, db, challenge)
@@ -66,9 +95,22 @@ def resend_code(context: AppContext, audience: Audience, challenge_id: str) -> N
     _send_code_mail(context, mail)
 
 
-def complete_challenge(context: AppContext, audience: Audience, challenge_id: str, code: str) -> str:
-    """Consume the challenge and return its user id, or count a wrong guess and raise."""
+@contextmanager
+def complete_challenge(
+    context: AppContext, audience: Audience, challenge_id: str, code: str
+) -> Iterator[tuple[Session, str]]:
+    """Consume the challenge, and yield its unit of work and user id; or count a wrong guess and raise.
+
+    The user stays locked in the block, so a reset cannot come between the code and the new session.
+    """
     with context.database.write() as db:
+        user_id = db.scalar(
+            select(SignInChallenge.user_id).where(
+                SignInChallenge.id == challenge_id, SignInChallenge.audience == audience
+            )
+        )
+        if user_id is None or not _lock_user(db, audience, user_id).is_active:
+            raise _create_expiry_error(challenge_id)
         challenge = _lock_open_challenge(db, audience, challenge_id)
         check_rate_limit(db, ACCOUNT_FAILURE_LIMIT, challenge.email)
         matching_code_id = db.scalar(
@@ -80,7 +122,8 @@ def complete_challenge(context: AppContext, audience: Audience, challenge_id: st
         )
         if matching_code_id is not None:
             db.delete(challenge)
-            return challenge.user_id
+            yield db, user_id
+            return
         challenge.guess_count += 1
         record_attempt(db, ACCOUNT_FAILURE_LIMIT, challenge.email)
     raise ApiError(
@@ -98,6 +141,19 @@ def delete_expired_challenges(db: Session) -> None:
     db.execute(delete(SignInChallenge).where(SignInChallenge.expires_at <= get_utc_now()))
 
 
+def _create_credentials_error() -> ApiError:
+    return ApiError(ErrorCode.INVALID_CREDENTIALS, "email and password match no active user")
+
+
+def _create_expiry_error(challenge_id: str) -> ApiError:
+    return ApiError(ErrorCode.CODE_EXPIRED, f"challenge {challenge_id} is expired, used or unknown")
+
+
+def _lock_user(db: Session, audience: Audience, user_id: str) -> User:
+    """A reset locks the user before their challenges, so a sign-in takes its locks in the same order."""
+    return cast(User, db.get_one(USER_MODELS[audience], user_id, with_for_update={"key_share": True}))
+
+
 def _lock_open_challenge(db: Session, audience: Audience, challenge_id: str) -> SignInChallenge:
     challenge = db.get(SignInChallenge, challenge_id, with_for_update=True)
     if (
@@ -106,7 +162,7 @@ def _lock_open_challenge(db: Session, audience: Audience, challenge_id: str) -> 
         or challenge.expires_at <= get_utc_now()
         or challenge.guess_count >= MAX_GUESS_COUNT
     ):
-        raise ApiError(ErrorCode.CODE_EXPIRED, f"challenge {challenge_id} is expired, used or unknown")
+        raise _create_expiry_error(challenge_id)
     return challenge
 
 

@@ -21,7 +21,10 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 @router.post("/login", dependencies=[SIGN_IN_SLOT])
 def start_sign_in(context: Context, request: LoginRequest, client_address: ClientAddress) -> Challenge:
-    return Challenge(challenge_id=service.start_sign_in(context, request, client_address))
+    challenge_id = challenges.start_sign_in(
+        context, Audience.APP, request.email, request.password, client_address
+    )
+    return Challenge(challenge_id=challenge_id)
 
 
 @router.post("/resend", status_code=204, dependencies=[SIGN_IN_SLOT])

@@ -2,15 +2,13 @@
 
 from datetime import timedelta
 
-from sqlalchemy import select
-
 from fieldteller.agents.models import Agent
 from fieldteller.agents.service import get_profile, lock_agent
 from fieldteller.audit.service import record_audit_event
 from fieldteller.auth import challenges
 from fieldteller.auth.hashing import hash_secret
 from fieldteller.auth.models import AgentSession, Audience
-from fieldteller.auth.schemas import AccessGrant, Caller, LoginRequest, PasswordChangeRequest, SessionGrant
+from fieldteller.auth.schemas import AccessGrant, Caller, PasswordChangeRequest, SessionGrant
 from fieldteller.auth.sessions import create_session, end_sessions, get_caller
 from fieldteller.auth.tokens import TokenKind, create_token, decode_session_id
 from fieldteller.clock import get_utc_now
@@ -20,25 +18,9 @@ from fieldteller.errors import ApiError, ErrorCode
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 
 
-def start_sign_in(context: AppContext, request: LoginRequest, client_address: str) -> str:
-    """Check the password, send a code and return the challenge id."""
-    with context.database.read() as db:
-        agent = db.scalar(select(Agent).where(Agent.email == request.email, Agent.is_active))
-    password_hash = agent.password_hash if agent else None
-    is_correct = challenges.check_password(
-        context, request.email, request.password, password_hash, client_address
-    )
-    if agent is None or not is_correct:
-        raise ApiError(ErrorCode.INVALID_CREDENTIALS, "email and password do not match an active agent")
-    return challenges.create_challenge(context, Audience.APP, agent.id, agent.email)
-
-
 def complete_sign_in(context: AppContext, challenge_id: str, code: str) -> SessionGrant:
-    agent_id = challenges.complete_challenge(context, Audience.APP, challenge_id, code)
-    with context.database.write() as db:
-        agent = lock_agent(db, agent_id)
-        if not agent.is_active or agent.password_hash is None:
-            raise ApiError(ErrorCode.CODE_EXPIRED, f"agent {agent_id} lost access during sign-in")
+    with challenges.complete_challenge(context, Audience.APP, challenge_id, code) as (db, agent_id):
+        agent = db.get_one(Agent, agent_id)
         agent.locked_at = None
         session = create_session(db, agent_id)
         record_audit_event(db, "agent.signed_in", actor_id=agent_id, branch_id=agent.branch_id)

@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 from fieldteller.administrators.models import Administrator
 from fieldteller.agents.models import Agent
 from fieldteller.audit.service import record_audit_event
+from fieldteller.auth.challenges import User
 from fieldteller.auth.hashing import hash_secret, hash_token
 from fieldteller.auth.models import Audience
 from fieldteller.bank.models import Bank
@@ -24,10 +25,8 @@ from fieldteller.settings import Settings
 
 INVITATION_LIFETIME = timedelta(days=3)
 
-Invitee = Agent | Administrator
 
-
-def send_invitation(db: Session, settings: Settings, invitee: Invitee) -> None:
+def send_invitation(db: Session, settings: Settings, invitee: User) -> None:
     """Queue a new link, which replaces any earlier one."""
     token = secrets.token_urlsafe()
     db.merge(
@@ -53,7 +52,7 @@ def list_invited_user_ids(db: Session, user_ids: Collection[str]) -> set[str]:
     return set(db.scalars(select(Invitation.user_id).where(Invitation.user_id.in_(user_ids), is_open)))
 
 
-def find_invitee(db: Session, token: str) -> Invitee | None:
+def find_invitee(db: Session, token: str) -> User | None:
     invitation = db.scalar(
         select(Invitation).where(
             Invitation.token_hash == hash_token(token), Invitation.expires_at > get_utc_now()
@@ -83,7 +82,7 @@ def accept_invitation(context: AppContext, token: str, password: str) -> None:
             record_audit_event(db, "administrator.password_set", actor_id=invitee.id)
 
 
-def _create_mail(bank: Bank, invitee: Invitee, link: str) -> Mail:
+def _create_mail(bank: Bank, invitee: User, link: str) -> Mail:
     if isinstance(invitee, Administrator):
         destination = f"the {bank.name} back office"
         next_step = "Then sign in with this e-mail address."

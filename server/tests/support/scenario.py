@@ -102,7 +102,7 @@ class Scenario:
     def create_challenge(self, audience):
         """Return the id and the e-mailed code of a sign-in whose password was correct."""
         user = self.owner.agent if audience == Audience.APP else self.administrator
-        challenge_id = challenges.create_challenge(self.context, audience, user.id, user.email)
+        challenge_id = challenges.create_challenge(self.context, audience, user)
         mail = next(mail for mail in reversed(self.context.mailer.sent) if mail.to == user.email)
         return challenge_id, re.search(r"\b\d{6}\b", mail.text).group()
 

@@ -21,8 +21,8 @@ def start_sign_in(view: PublicView, client_address: ClientAddress) -> Response:
     form = SignInForm(view.form_data, view.bank)
     if form.validate_submission():
         with form.catch_refusal():
-            challenge_id = sessions.start_sign_in(
-                view.context, form.email.data, form.password.data, client_address
+            challenge_id = challenges.start_sign_in(
+                view.context, Audience.BACK_OFFICE, form.email.data, form.password.data, client_address
             )
             response = view.redirect("/sign-in/code")
             view.set_cookie(response, cookies.CHALLENGE_COOKIE, challenge_id)
