@@ -16,7 +16,7 @@ from fieldteller.customers.accounts import create_account, generate_account_numb
 from fieldteller.customers.fields import validate_date_of_birth
 from fieldteller.customers.models import Account, Customer
 from fieldteller.customers.schemas import CustomerFields, CustomerSummary
-from fieldteller.customers.service import find_customer_by_document, update_customer
+from fieldteller.customers.service import DuplicateCustomerError, find_customer_by_document, update_customer
 from fieldteller.customers.summaries import load_customer_summaries
 from fieldteller.errors import ApiError, ErrorCode, InvalidFieldError
 from fieldteller.submissions.models import Submission, SubmissionKind, SubmissionStatus
@@ -103,8 +103,14 @@ def _lock_customer(db: Session, customer_id: str) -> Customer:
 
 
 def _is_correctable(db: Session, customer: Customer, branch_id: str) -> bool:
-    has_account = db.scalar(select(exists().where(Account.customer_id == customer.id)))
-    return customer.branch_id == branch_id and not has_account
+    """A supervisor must approve the details that they saw, so an undecided opening also fixes them."""
+    has_account = exists().where(Account.customer_id == customer.id)
+    has_undecided_opening = exists().where(
+        AccountOpening.customer_id == customer.id,
+        Submission.id == AccountOpening.id,
+        Submission.status == SubmissionStatus.SUBMITTED,
+    )
+    return customer.branch_id == branch_id and not db.scalar(select(has_account | has_undecided_opening))
 
 
 def _correct_customer(
@@ -118,7 +124,8 @@ def _correct_customer(
     ):
         raise ApiError(
             ErrorCode.CUSTOMER_NOT_CORRECTABLE,
-            f"customer {customer.id} must be in the branch, without an account, and the one of correctionOf",
+            f"customer {customer.id} must be that of correctionOf, in the branch, "
+            "without an account or an undecided opening",
         )
     # After registration, only the back office changes the e-mail address.
     _replace_details(db, customer, fields.model_copy(update={"email": customer.email}), submission.agent_id)
@@ -128,11 +135,7 @@ def _replace_details(db: Session, customer: Customer, fields: CustomerFields, ac
     validate_date_of_birth(fields.date_of_birth, get_current_business_date(db))
     existing = find_customer_by_document(db, fields, customer.branch_id)
     if existing and existing.id != customer.id:
-        raise ApiError(
-            ErrorCode.DUPLICATE_CUSTOMER,
-            f"customer {existing.id} has this idType and idNumber",
-            customer=existing,
-        )
+        raise DuplicateCustomerError(existing)
     update_customer(db, customer, fields)
     record_audit_event(
         db, "customer.corrected", actor_id=actor_id, subject_id=customer.id, branch_id=customer.branch_id

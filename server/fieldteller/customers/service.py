@@ -27,6 +27,12 @@ from fieldteller.errors import ApiError, ErrorCode, IdConflictError, NotFoundErr
 from fieldteller.ledger.service import get_balances
 
 
+class DuplicateCustomerError(ApiError):
+    def __init__(self, existing: CustomerSummary) -> None:
+        message = f"customer {existing.id} has this idType and idNumber"
+        super().__init__(ErrorCode.DUPLICATE_CUSTOMER, message, customer=existing)
+
+
 def get_customer(db: Session, customer_id: str) -> Customer:
     customer = db.get(Customer, customer_id)
     if customer is None:
@@ -122,8 +128,4 @@ def _insert_unique_customer(db: Session, agent: Profile, request: CustomerReques
         existing = find_customer_by_document(db, request, agent.branch_id)
         if existing is None:
             raise
-        raise ApiError(
-            ErrorCode.DUPLICATE_CUSTOMER,
-            f"customer {existing.id} has this idType and idNumber",
-            customer=existing,
-        ) from None
+        raise DuplicateCustomerError(existing) from None

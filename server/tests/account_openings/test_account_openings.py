@@ -163,3 +163,9 @@ def test_customer_is_not_correctable_without_rejected_opening(device, customer):
     body = create_opening_body(device, customer.id, customer=CORRECTED_FIELDS)
 
     assert get_error(device.post("/account-openings", body)) == (422, "customer_not_correctable")
+
+
+def test_customer_of_an_undecided_opening_is_not_correctable(factory, device, customer, rejected_opening):
+    submit_opening(factory.create_device(), customer.id)
+
+    assert get_error(post_correction(device, rejected_opening)) == (422, "customer_not_correctable")
