@@ -2,14 +2,13 @@
 
 from typing import NamedTuple
 
-from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from fieldteller.agents.models import Agent
 from fieldteller.bank.models import Branch
 from fieldteller.bank.service import get_bank
-from fieldteller.columns import Base
 from fieldteller.customers.models import Customer
+from fieldteller.records import has_rows
 
 
 class SetupStep(NamedTuple):
@@ -24,7 +23,7 @@ def list_setup_steps(db: Session) -> list[SetupStep]:
     return [
         SetupStep(
             "Choose the currency and time zone",
-            "Do this first: the currency is fixed once an amount is recorded.",
+            "Do this first: the currency is fixed once money can be recorded.",
             "/admin/settings/region",
             bank.region_saved_at is not None,
         ),
@@ -32,13 +31,13 @@ def list_setup_steps(db: Session) -> list[SetupStep]:
             "Add your branches",
             "Every agent and customer belongs to one.",
             "/admin/branches/new",
-            _has_rows(db, Branch),
+            has_rows(db, Branch),
         ),
         SetupStep(
             "Import your customers",
             "Bring in existing accounts and balances, or let agents register customers in the app.",
             "/admin/import",
-            _has_rows(db, Customer),
+            has_rows(db, Customer),
         ),
         SetupStep(
             "Check the limits",
@@ -50,10 +49,6 @@ def list_setup_steps(db: Session) -> list[SetupStep]:
             "Invite your agents",
             "Each one gets an e-mail to choose a password and install the app.",
             "/admin/agents/new",
-            _has_rows(db, Agent),
+            has_rows(db, Agent),
         ),
     ]
-
-
-def _has_rows(db: Session, model: type[Base]) -> bool:
-    return bool(db.scalar(select(exists().select_from(model))))

@@ -46,7 +46,7 @@ ERROR_MESSAGES = {
     "email_taken": "Someone already has this e-mail address.",
     "branch_name_taken": "There is already a branch with this name.",
     "cannot_cover": "Choose an active supervisor from another branch.",
-    "currency_fixed": "The currency can’t change now that amounts are recorded in it.",
+    "currency_fixed": "The currency can’t change now that it is in use.",
     "id_number_taken": "Another customer has this ID.",
     "under_age": "The customer must be 18 or older.",
     "too_old": "Check the year of birth.",

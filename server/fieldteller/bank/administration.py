@@ -3,7 +3,7 @@
 from typing import Annotated, Any, Literal
 
 from pydantic import StringConstraints
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from fieldteller.agents.models import Agent
@@ -12,9 +12,12 @@ from fieldteller.audit.service import record_audit_event
 from fieldteller.bank.models import BANK_ID, Bank
 from fieldteller.bank.service import set_logo
 from fieldteller.clock import get_utc_now
+from fieldteller.customers.models import Account
 from fieldteller.errors import InvalidFieldError
 from fieldteller.ledger.models import LedgerEntry
 from fieldteller.loans.models import LoanApplication
+from fieldteller.pin.models import DeviceEnrolment
+from fieldteller.records import has_rows
 from fieldteller.schemas import MAX_AMOUNT_MINOR, AmountMinor, ApiModel, UserText
 from fieldteller.transactions.models import Transaction
 
@@ -50,11 +53,9 @@ class LimitFields(ApiModel):
 
 
 def is_currency_fixed(db: Session) -> bool:
-    """A failed collection or a loan application has no ledger entry, but also stores minor units."""
-    return any(
-        db.scalar(select(exists().select_from(model)))
-        for model in (LedgerEntry, Transaction, LoanApplication)
-    )
+    """Return whether an amount in minor units is stored, or may be queued on an enrolled device."""
+    has_stored_amount = any(has_rows(db, model) for model in (LedgerEntry, Transaction, LoanApplication))
+    return has_stored_amount or (has_rows(db, DeviceEnrolment) and has_rows(db, Account))
 
 
 def update_branding(db: Session, fields: BrandingFields, actor_id: str) -> None:

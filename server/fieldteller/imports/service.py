@@ -3,11 +3,12 @@
 from collections.abc import Callable, Sequence
 from datetime import datetime
 
-from sqlalchemy import insert, select
+from sqlalchemy import insert
 from sqlalchemy.orm import Session
 
 from fieldteller.audit.service import record_audit_event
-from fieldteller.bank.models import Branch
+from fieldteller.bank.branches import list_branches
+from fieldteller.bank.models import BANK_ID, Bank
 from fieldteller.bank.service import get_bank, get_current_business_date
 from fieldteller.clock import get_utc_now
 from fieldteller.columns import create_id
@@ -43,7 +44,7 @@ def preview_import(
 ) -> ImportReport:
     """Report what `import_customers` would do with a CSV or XLSX file."""
     report = ImportReport()
-    rows = _parse_file(database, content, report, report_progress)
+    rows = _parse_file(_load_bank_facts(database), content, report, report_progress)
     with database.read() as db:
         plan_import(db, rows, report)
     return report
@@ -57,8 +58,10 @@ def import_customers(
 ) -> ImportReport:
     """Store the file's new customers and accounts, unless the report holds a problem."""
     report = ImportReport()
-    rows = _parse_file(database, content, report, report_progress)
+    facts = _load_bank_facts(database)
+    rows = _parse_file(facts, content, report, report_progress)
     with database.write() as db:
+        _check_currency_is_unchanged(db, facts.bank, report)
         plan = plan_import(db, rows, report)
         if report.problem_count or not plan.new_accounts:
             return report
@@ -77,11 +80,21 @@ def import_customers(
     return report
 
 
-def _parse_file(
-    database: Database, content: bytes, report: ImportReport, report_progress: ProgressCallback
-) -> list[ImportRow]:
+def _load_bank_facts(database: Database) -> BankFacts:
     with database.read() as db:
-        facts = BankFacts(get_bank(db), db.scalars(select(Branch)).all(), get_current_business_date(db))
+        return BankFacts(get_bank(db), list_branches(db), get_current_business_date(db))
+
+
+def _check_currency_is_unchanged(db: Session, bank_at_start: Bank, report: ImportReport) -> None:
+    """The shared lock makes a later change wait, and then find the opening balances."""
+    bank = db.get_one(Bank, BANK_ID, with_for_update={"read": True})
+    if (bank.currency, bank.minor_units) != (bank_at_start.currency, bank_at_start.minor_units):
+        report.add_problem(None, None, "The currency changed while the file was checked. Import it again.")
+
+
+def _parse_file(
+    facts: BankFacts, content: bytes, report: ImportReport, report_progress: ProgressCallback
+) -> list[ImportRow]:
     try:
         table = read_table(content)
         if not table.records:

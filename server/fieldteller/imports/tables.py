@@ -7,8 +7,7 @@ from dataclasses import dataclass
 from io import BytesIO, StringIO
 from itertools import islice
 from typing import Any
-from xml.etree.ElementTree import ParseError
-from zipfile import BadZipFile, ZipFile, is_zipfile
+from zipfile import ZipFile, is_zipfile
 
 from openpyxl import load_workbook
 
@@ -50,7 +49,10 @@ def read_table(content: bytes) -> Table:
         tables = [table for rows in sheets if (table := _find_table(rows))]
     except UnicodeDecodeError as error:
         raise FileError("Save the file as “CSV UTF-8” or as an Excel workbook (.xlsx).") from error
-    except (csv.Error, BadZipFile, ParseError, KeyError, OSError) as error:
+    except FileError:
+        raise
+    except Exception as error:
+        # The CSV, ZIP, XML and workbook readers report malformed content with many exception types.
         raise FileError("The file is damaged, or is not a CSV file or an Excel workbook (.xlsx).") from error
     if not tables:
         raise FileError("No header row was found. Use the headings of the template.")

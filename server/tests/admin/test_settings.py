@@ -139,6 +139,12 @@ def test_failed_collection_fixes_the_currency(browser, device, factory):
     assert "It can’t change" in get_text(browser.get("/settings/region"))
 
 
+def test_currency_is_fixed_once_a_phone_can_queue_a_collection(browser, client, device, account):
+    save_region(browser, currency="UGX", minor_units="0")
+
+    assert get_branding(client).items() >= {"currency": "USD", "minorUnits": 2}.items()
+
+
 def test_default_limits_reach_agents(browser, device):
     save_limits(browser)
 

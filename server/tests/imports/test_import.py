@@ -247,3 +247,21 @@ def test_filled_xlsx_template_imports(database):
     workbook.save(output)
 
     assert import_customers(database, output.getvalue(), None).new_account_count == 1
+
+
+def test_import_is_refused_when_minor_units_change_while_the_file_is_checked(database, factory):
+    def change_minor_units(stage, _done_count, _total_count):
+        if stage == "Checking":
+            factory.update_bank(minor_units=0)
+
+    report = import_customers(database, create_csv(FIRST_ROW), None, change_minor_units)
+
+    assert (list_problem_cells(report), factory.count_rows(Account)) == ([(None, None)], 0)
+
+
+def test_workbook_with_corrupt_compressed_data_is_reported(database):
+    content = bytearray(create_xlsx(FIRST_ROW))
+    sheet_name = b"xl/worksheets/sheet1.xml"
+    content[content.index(sheet_name) + len(sheet_name)] = 0xFF
+
+    assert "The file is damaged" in preview_import(database, bytes(content)).problems[0].message

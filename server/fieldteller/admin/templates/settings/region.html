@@ -5,11 +5,11 @@
 {% block tab %}
 {% call forms.post_form(form, "card form") %}
   {% if is_currency_fixed %}
-  {% call forms.section("Currency", "It can’t change now that amounts are recorded in it.") %}
+  {% call forms.section("Currency", "It can’t change now that it is in use.") %}
     {{ ui.identity(ui.icon_tile("lock-closed", "neutral"), "%s · %s" % (bank.currency, currency_names.get(bank.currency, bank.currency)), "Written as " ~ (1250 * 10 ** bank.minor_units) | money) }}
   {% endcall %}
   {% else %}
-  {% call forms.section("Currency", "It is fixed once the first amount is recorded, opening balances included. Limits keep their figures.") %}
+  {% call forms.section("Currency", "It is fixed once an amount is recorded, opening balances included, or an agent is able to collect. Limits keep their figures.") %}
     {{ forms.field(form.currency) }}
     {{ forms.field(form.minor_units) }}
   {% endcall %}
