@@ -1,18 +1,22 @@
 """CSV exports for the bank's core system."""
 
 from collections.abc import Iterator
-from datetime import date
+from datetime import date, timedelta
 from enum import StrEnum, auto
+from typing import NamedTuple
 
 from fieldteller.amounts import format_plain_amount
 from fieldteller.audit.service import record_audit_event
 from fieldteller.bank.models import Bank
 from fieldteller.bank.service import get_bank
-from fieldteller.clock import get_day_end, get_day_start
+from fieldteller.clock import get_day_end, get_day_start, get_utc_now
 from fieldteller.database import Database
 from fieldteller.exports import files
 from fieldteller.exports.batches import Period, Record
 from fieldteller.exports.csv_writer import encode_csv
+
+# A row is dated before it commits, and it may wait for a connection and for locks in between.
+MAX_COMMIT_DELAY = timedelta(minutes=5)
 
 
 class ExportKind(StrEnum):
@@ -30,10 +34,15 @@ FILES_BY_KIND = {
 }
 
 
+class Export(NamedTuple):
+    file_name: str
+    chunks: Iterator[bytes]
+
+
 def start_export(
     database: Database, kind: ExportKind, first_date: date, last_date: date, actor_id: str
-) -> Iterator[bytes]:
-    """Audit the export and return its chunks. Both dates are inclusive, in the bank's time zone."""
+) -> Export:
+    """The dates are inclusive, in the bank's time zone. A file that can still gain rows is named partial."""
     with database.write() as db:
         bank = get_bank(db)
         details = {"file": kind, "first_day": str(first_date), "last_day": str(last_date)}
@@ -41,7 +50,9 @@ def start_export(
     file = FILES_BY_KIND[kind]
     period = Period(get_day_start(first_date, bank.time_zone), get_day_end(last_date, bank.time_zone))
     records = (_add_decimal_amounts(record, bank) for record in file.stream_records(database, period))
-    return encode_csv(file.columns, ([record[column] for column in file.columns] for record in records))
+    rows = ([record[column] for column in file.columns] for record in records)
+    suffix = "_partial" if get_utc_now() < period.end_at + MAX_COMMIT_DELAY else ""
+    return Export(f"{kind}_{first_date}_{last_date}{suffix}.csv", encode_csv(file.columns, rows))
 
 
 def _add_decimal_amounts(record: Record, bank: Bank) -> Record:

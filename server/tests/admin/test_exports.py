@@ -7,7 +7,7 @@ from sqlalchemy import update
 from fieldteller.audit.models import AuditEvent
 from fieldteller.clock import get_utc_now
 from fieldteller.transactions.models import Transaction
-from tests.support.back_office import get_field_errors
+from tests.support.back_office import Browser, get_field_errors
 from tests.support.submissions import (
     approve_submission,
     reject_submission,
@@ -138,9 +138,18 @@ def test_download_is_audited(browser, factory):
 
 
 def test_download_is_a_named_attachment(browser):
-    response = browser.get("/exports/loans.csv", date_from="2027-01-01", date_to="2027-01-31")
+    response = browser.get("/exports/loans.csv", date_from="2025-01-01", date_to="2025-01-31")
 
-    assert response.headers["content-disposition"] == 'attachment; filename="loans_2027-01-01_2027-01-31.csv"'
+    assert response.headers["content-disposition"] == 'attachment; filename="loans_2025-01-01_2025-01-31.csv"'
+
+
+@pytest.mark.parametrize("instant", ["2027-03-01T12:00Z", "2027-03-02T00:00:05Z"])
+def test_file_of_a_day_that_can_still_gain_rows_is_named_partial(client, administrator, instant):
+    with time_machine.travel(datetime.fromisoformat(instant)):
+        browser = Browser(client.app, administrator)
+        response = browser.get("/exports/loans.csv", date_from="2027-03-01", date_to="2027-03-01")
+
+    assert response.headers["content-disposition"].endswith('2027-03-01_partial.csv"')
 
 
 def test_missing_date_is_shown_beside_its_field(browser):

@@ -22,7 +22,8 @@ def download_export(view: SignedInView, kind: ExportKind) -> Response:
     form = ExportForm(view.request.query_params, view.bank)
     if not (form.validate() and form.date_from.data and form.date_to.data):
         return view.render("exports.html", form=form)
-    first_date, last_date = form.date_from.data, form.date_to.data
-    chunks = start_export(view.context.database, kind, first_date, last_date, view.administrator.id)
-    headers = create_download_headers(f"{kind}_{first_date}_{last_date}.csv")
-    return StreamingResponse(chunks, media_type="text/csv", headers=headers)
+    export = start_export(
+        view.context.database, kind, form.date_from.data, form.date_to.data, view.administrator.id
+    )
+    headers = create_download_headers(export.file_name)
+    return StreamingResponse(export.chunks, media_type="text/csv", headers=headers)

@@ -11,7 +11,7 @@
 ] %}
 {{ ui.page_header("Exports", "CSV files for the bank’s core system.") }}
 <form class="card form" action="/admin/exports/transactions.csv" novalidate>
-  {% call forms.section("Period", "Whole days in %s. Today’s files keep growing until midnight, so export today again tomorrow." % bank.time_zone | replace("_", " ")) %}
+  {% call forms.section("Period", "Whole days in %s. A file that includes today is named “partial”, because it can still grow. Export that day again tomorrow." % bank.time_zone | replace("_", " ")) %}
     <div class="field-pair">{{ forms.field(form.date_from) }}{{ forms.field(form.date_to) }}</div>
   {% endcall %}
   <ul class="rows">
