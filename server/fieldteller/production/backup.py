@@ -12,8 +12,8 @@ from fieldteller.settings import SQLITE_FILE_NAME, UPLOAD_DIRECTORY_NAME
 def create_backup(sqlite_path: Path, upload_directory: Path, output_directory: Path) -> int:
     """Create `output_directory` as a data directory, and return the number of uploads in it.
 
-    It appears only when it is complete. The database is copied first: a file is written before
-    its row, so every upload that the copy refers to exists by then.
+    It appears only when it is complete. The database is copied first: a file is complete
+    before a submission refers to it, so every photo that the copy needs exists by then.
     """
     output_directory.parent.mkdir(parents=True, exist_ok=True)
     with TemporaryDirectory(prefix=".partial-", dir=output_directory.parent) as temporary_directory:

@@ -15,7 +15,7 @@ class Upload(Base):
 
     id: Mapped[PrimaryId]
     agent_id: Mapped[Key] = mapped_column(ForeignKey("agents.id"))
-    # Chosen by the server, so that a request never overwrites a stored file.
+    # Chosen by the server, so that a request never overwrites the file of another upload.
     file_name: Mapped[str]
     # SHA-256 of the bytes received, which a replay must match.
     content_hash: Mapped[str]

@@ -14,7 +14,7 @@ from fieldteller.uploads import access, service, storage
 from fieldteller.uploads.images import MAX_IMAGE_BYTE_COUNT
 from fieldteller.uploads.schemas import StoredUpload
 
-# Above the image limit, so that an oversized photo gets `image_too_large` instead of a plain-text 413.
+# Above the image limit, so that an oversized photo gets `image_too_large` instead of `payload_too_large`.
 MAX_UPLOAD_BODY_BYTE_COUNT = 2 * MAX_IMAGE_BYTE_COUNT
 
 
@@ -44,6 +44,4 @@ async def create_upload(
 @router.get("/{upload_id}", response_class=Response, responses={200: {"content": {"image/jpeg": {}}}})
 async def get_upload(context: Context, caller: CurrentAgent, upload_id: Id) -> Response:
     path = await run_in_threadpool(access.get_visible_upload_path, context, caller, upload_id)
-    return Response(
-        await storage.read_file(path), media_type="image/jpeg", headers={"Cache-Control": "no-store"}
-    )
+    return Response(await storage.read_file(path), media_type="image/jpeg")

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from hashlib import sha256
 
-from sqlalchemy import delete, false, update
+from sqlalchemy import ColumnElement, and_, delete, false, update
 from sqlalchemy.orm import Session
 from starlette.concurrency import run_in_threadpool
 
@@ -30,22 +30,10 @@ def get_upload_id(url: str) -> str:
 
 
 async def store_upload(context: AppContext, agent_id: str, upload_id: str, content: bytes) -> StoredUpload:
-    """Write the file before its row, so that a stored row always has a file."""
+    """Store the row first, so that no crash leaves a file that never expires. A replay completes the file."""
     jpeg = await run_in_threadpool(normalise_image, content, "JPEG", MAX_PHOTO_EDGE_PIXELS)
-    upload = Upload(
-        id=upload_id,
-        agent_id=agent_id,
-        file_name=create_file_name(),
-        content_hash=sha256(content).hexdigest(),
-    )
-    path = get_file_path(context.settings, upload.file_name)
-    is_inserted = False
-    try:
-        await write_file(path, jpeg)
-        is_inserted = await run_in_threadpool(_insert_upload, context, upload)
-    finally:
-        if not is_inserted:
-            path.unlink(missing_ok=True)
+    file_name = await run_in_threadpool(_reserve_file_name, context, agent_id, upload_id, content)
+    await write_file(get_file_path(context.settings, file_name), jpeg)
     return StoredUpload(id=upload_id, url=get_upload_url(upload_id))
 
 
@@ -53,7 +41,7 @@ def reference_upload(db: Session, agent_id: str, url: str, field: str) -> str:
     """Exempt the agent's own upload from deletion and return its id. `field` names `url` in the request."""
     upload_id: str | None = db.scalar(
         update(Upload)
-        .where(Upload.id == get_upload_id(url), Upload.agent_id == agent_id)
+        .where(Upload.id == get_upload_id(url), Upload.agent_id == agent_id, ~_match_expired_uploads())
         .values(is_referenced=True)
         .returning(Upload.id)
     )
@@ -68,24 +56,29 @@ def set_customer_photo(db: Session, customer: Customer, url: str) -> None:
 
 
 def delete_unreferenced_uploads(context: AppContext) -> None:
+    """Delete the files before the commit, so that the next run completes an interrupted one."""
+    with context.database.write() as db:
+        statement = delete(Upload).where(_match_expired_uploads()).returning(Upload.file_name)
+        for file_name in db.scalars(statement).all():
+            get_file_path(context.settings, file_name).unlink(missing_ok=True)
+
+
+def _match_expired_uploads() -> ColumnElement[bool]:
     cutoff = get_utc_now() - UNREFERENCED_UPLOAD_LIFETIME
-    with context.database.write() as db:
-        file_names = db.scalars(
-            delete(Upload)
-            .where(Upload.is_referenced == false(), Upload.created_at < cutoff)
-            .returning(Upload.file_name)
-        ).all()
-    for file_name in file_names:
-        get_file_path(context.settings, file_name).unlink(missing_ok=True)
+    return and_(Upload.is_referenced == false(), Upload.created_at < cutoff)
 
 
-def _insert_upload(context: AppContext, upload: Upload) -> bool:
-    """Return False when `upload` is a replay of a stored one."""
+def _reserve_file_name(context: AppContext, agent_id: str, upload_id: str, content: bytes) -> str:
+    """Insert the upload's row, unless the request is a replay of a stored one."""
+    content_hash = sha256(content).hexdigest()
     with context.database.write() as db:
-        lock_agent(db, upload.agent_id)
-        stored = db.get(Upload, upload.id)
-        if stored is None:
+        lock_agent(db, agent_id)
+        upload = db.get(Upload, upload_id)
+        if upload is None:
+            upload = Upload(
+                id=upload_id, agent_id=agent_id, file_name=create_file_name(), content_hash=content_hash
+            )
             db.add(upload)
-        elif (stored.agent_id, stored.content_hash) != (upload.agent_id, upload.content_hash):
-            raise IdConflictError(upload.id)
-    return stored is None
+        elif (upload.agent_id, upload.content_hash) != (agent_id, content_hash):
+            raise IdConflictError(upload_id)
+    return upload.file_name

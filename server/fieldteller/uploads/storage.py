@@ -21,8 +21,10 @@ def get_file_path(settings: Settings, file_name: str) -> Path:
 
 
 async def write_file(path: Path, content: bytes) -> None:
+    """Never truncate, because a replay writes the same bytes to a file that may already be in use."""
     await aiofiles.os.makedirs(path.parent, exist_ok=True)
-    async with aiofiles.open(path, "wb") as file:
+    await run_in_threadpool(path.touch)
+    async with aiofiles.open(path, "r+b") as file:
         await file.write(content)
         await file.flush()
         await run_in_threadpool(os.fsync, file.fileno())

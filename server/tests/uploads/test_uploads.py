@@ -1,5 +1,8 @@
+from contextlib import contextmanager
 from datetime import timedelta
 from io import BytesIO
+from pathlib import Path
+from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
@@ -7,14 +10,17 @@ import time_machine
 from PIL import ExifTags, Image
 
 from fieldteller.clock import get_utc_now
+from fieldteller.uploads import service
 from fieldteller.uploads.images import MAX_IMAGE_BYTE_COUNT
 from fieldteller.uploads.models import Upload
-from fieldteller.uploads.service import delete_unreferenced_uploads
+from fieldteller.uploads.service import delete_unreferenced_uploads, get_upload_id
 from tests.support.concurrency import run_concurrently
 from tests.support.submissions import (
     approve_submission,
+    create_merchant_body,
     encode_image,
     get_error,
+    get_field_error,
     post_upload,
     submit_merchant,
     submit_opening,
@@ -164,3 +170,53 @@ def test_referenced_upload_is_kept(context, device, account):
         delete_unreferenced_uploads(context)
 
     assert device.get(url).status_code == 200
+
+
+def test_upload_survives_a_commit_whose_acknowledgement_is_lost(context, device):
+    upload_id = str(uuid4())
+    write = context.database.write
+
+    @contextmanager
+    def commit_then_fail():
+        with write() as db:
+            yield db
+        raise ConnectionResetError
+
+    with patch.object(context.database, "write", commit_then_fail):
+        post_upload(device, encode_image(), id=upload_id)
+
+    url = post_upload(device, encode_image(), id=upload_id).json()["url"]
+
+    assert device.get(url).status_code == 200
+
+
+def test_file_is_never_written_without_the_row_that_expires_it(factory, device, monkeypatch):
+    row_counts = []
+
+    async def record_row_count(_path, _content):
+        row_counts.append(factory.count_rows(Upload))
+
+    monkeypatch.setattr(service, "write_file", record_row_count)
+
+    upload_photo(device)
+
+    assert row_counts == [1]
+
+
+def test_interrupted_clean_up_is_completed_by_the_next_run(context, device):
+    upload_photo(device)
+
+    with time_machine.travel(get_utc_now() + timedelta(days=2)):
+        with patch.object(Path, "unlink", side_effect=PermissionError), pytest.raises(PermissionError):
+            delete_unreferenced_uploads(context)
+        delete_unreferenced_uploads(context)
+
+    assert count_files(context.settings) == 0
+
+
+def test_expired_upload_cannot_be_submitted(factory, device, account):
+    body = create_merchant_body(device, account)
+    upload = Upload(id=get_upload_id(body["shopPhotoUrl"]))
+    factory.update_record(upload, created_at=get_utc_now() - timedelta(hours=25))
+
+    assert get_field_error(device.post("/merchants", body)) == ("shopPhotoUrl", "unknown_upload")
