@@ -23,6 +23,10 @@ class MailError(Exception):
     """The mail server did not accept the message."""
 
 
+class MailRefusedError(MailError):
+    """The mail server works, but refused this message or its recipient."""
+
+
 class Mailer(Protocol):
     def send_mail(self, mail: Mail) -> None:
         """Raise `MailError` when `mail` was not accepted."""
@@ -43,10 +47,16 @@ class SmtpMailer:
                     connection.starttls(context=self._ssl_context)
                 if settings.smtp_username:
                     connection.login(settings.smtp_username, settings.smtp_password.get_secret_value())
-                connection.send_message(self._create_message(mail))
+                self._send_message(connection, mail)
         except OSError as error:
-            # The text of an SMTP error can hold the recipient's address.
-            raise MailError(f"SMTP delivery failed with {type(error).__name__}") from None
+            raise MailError(_describe_error(error)) from None
+
+    def _send_message(self, connection: smtplib.SMTP, mail: Mail) -> None:
+        try:
+            connection.send_message(self._create_message(mail))
+        # `SMTPNotSupportedError` here means a non-ASCII address, which needs the SMTPUTF8 extension.
+        except (smtplib.SMTPRecipientsRefused, smtplib.SMTPDataError, smtplib.SMTPNotSupportedError) as error:
+            raise MailRefusedError(_describe_error(error)) from None
 
     def _open_connection(self) -> smtplib.SMTP:
         host, port = self._settings.smtp_host, self._settings.smtp_port
@@ -64,3 +74,8 @@ class SmtpMailer:
         message["Message-ID"] = make_msgid(domain=sender_domain)
         message.set_content(mail.text)
         return message
+
+
+def _describe_error(error: OSError) -> str:
+    """The text of an SMTP error can hold the recipient's address, so only its type is named."""
+    return f"SMTP delivery failed with {type(error).__name__}"

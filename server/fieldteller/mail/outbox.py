@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from fieldteller.clock import get_utc_now
 from fieldteller.context import AppContext
-from fieldteller.mail.mailer import Mail, MailError
+from fieldteller.mail.mailer import Mail, MailError, MailRefusedError
 from fieldteller.mail.models import OutboxMail
 
 FIRST_RETRY_DELAY = timedelta(minutes=1)
@@ -33,7 +33,7 @@ def enqueue_mail(db: Session, *messages: Mail) -> None:
 
 
 def send_pending_mail(context: AppContext) -> None:
-    """Send the messages that are due. A failure ends the run, since the mail server may be down."""
+    """Send the messages that are due, until none is left or the mail server is unavailable."""
     for _ in range(MAX_MAIL_COUNT_PER_RUN):
         pending = _claim_due_mail(context)
         if pending is None:
@@ -41,13 +41,17 @@ def send_pending_mail(context: AppContext) -> None:
         try:
             context.mailer.send_mail(Mail(pending.recipient, pending.subject, pending.text))
         except MailError as error:
-            logger.warning(
-                "mail_not_sent", mail_id=pending.id, attempt=pending.attempt_count, cause=str(error)
-            )
-            if pending.attempt_count >= MAX_ATTEMPT_COUNT:
-                logger.error("mail_discarded", mail_id=pending.id)
-                _delete_mail(context, pending.id)
-            return
+            _handle_failure(context, pending, error)
+            if not isinstance(error, MailRefusedError):
+                return
+        else:
+            _delete_mail(context, pending.id)
+
+
+def _handle_failure(context: AppContext, pending: OutboxMail, error: MailError) -> None:
+    logger.warning("mail_not_sent", mail_id=pending.id, attempt=pending.attempt_count, cause=str(error))
+    if pending.attempt_count >= MAX_ATTEMPT_COUNT:
+        logger.error("mail_discarded", mail_id=pending.id)
         _delete_mail(context, pending.id)
 
 

@@ -1,6 +1,9 @@
+from dataclasses import replace
+
 import pytest
 
 from fieldteller.mail.mailer import Mail, MailError, SmtpMailer
+from fieldteller.mail.outbox import enqueue_mail, send_pending_mail
 from fieldteller.settings import Settings
 from tests.support.certificates import LOOPBACK_HOST, create_certificate
 from tests.support.factories import PASSWORD
@@ -71,11 +74,22 @@ def test_server_without_starttls_receives_nothing(certificate):
 
 def test_refused_recipient_is_not_named_in_the_error(certificate):
     with run_smtp_server(certificate, "starttls") as server:
-        server.recipient_reply = f"550 {MAIL.to} is unknown"
+        server.unknown_recipient = MAIL.to
         with pytest.raises(MailError) as raised:
             create_mailer(server, certificate.certificate_path).send_mail(MAIL)
 
     assert str(raised.value) == "SMTP delivery failed with SMTPRecipientsRefused"
+
+
+def test_refused_recipient_does_not_delay_later_mail(context, certificate):
+    with context.database.write() as db:
+        enqueue_mail(db, Mail("unknown@bank.example", "Subject", "Text"), MAIL)
+
+    with run_smtp_server(certificate, "starttls") as server:
+        server.unknown_recipient = "unknown@bank.example"
+        send_pending_mail(replace(context, mailer=create_mailer(server, certificate.certificate_path)))
+
+    assert [message["To"] for message in server.messages] == [MAIL.to]
 
 
 def test_stopped_server_raises_mail_error(certificate):

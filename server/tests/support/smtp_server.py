@@ -19,7 +19,7 @@ class SmtpServer(TCPServer):
         self.security = security
         self.ssl_context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
         self.ssl_context.load_cert_chain(*certificate)
-        self.recipient_reply = "250 OK"
+        self.unknown_recipient = None
         self.messages = []
         self.credentials = []
         self.cleartext_verbs = []
@@ -54,8 +54,8 @@ class SmtpSession(BaseRequestHandler):
             case "AUTH":
                 self.server.credentials.append(b64decode(line.split()[2]).decode().split("\0")[1:])
                 self.send_reply("235 authenticated")
-            case "RCPT":
-                self.send_reply(self.server.recipient_reply)
+            case "RCPT" if f"<{self.server.unknown_recipient}>" in line:
+                self.send_reply(f"550 {self.server.unknown_recipient} is unknown")
             case "DATA":
                 self.send_reply("354 end with a full stop")
                 content = b"".join(iter(self.reader.readline, b".\r\n"))
