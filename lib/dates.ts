@@ -1,15 +1,22 @@
 /**
  * An instant is a point in time. A calendar date is `YYYY-MM-DD`, and a business date is an
- * instant's calendar date in the bank's time zone. Nothing here reads the phone's time zone.
+ * instant's calendar date in the bank's time zone. No result depends on the phone's time zone,
+ * unless the phone does not know the bank's.
  */
+import { addDays } from 'date-fns/addDays';
+import { endOfISOWeek } from 'date-fns/endOfISOWeek';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { subYears } from 'date-fns/subYears';
 export type Instant = Date | string | number;
 
 export interface DateRange {
   dateFrom: string;
   dateTo: string;
 }
-
-const DAY_MS = 86_400_000;
 
 const STYLES = {
   numericDate: { year: 'numeric', month: '2-digit', day: '2-digit' },
@@ -22,6 +29,15 @@ const STYLES = {
 // Constructing a DateTimeFormat crosses into the platform's ICU on Hermes, which is too slow per list row.
 const formatCache = new Map<string, Intl.DateTimeFormat>();
 
+/** Hermes uses the phone's own zone database, which on an old phone lacks names such as Europe/Kyiv. */
+function createFormat(style: keyof typeof STYLES, locale: string, timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone });
+  } catch {
+    return new Intl.DateTimeFormat(locale, STYLES[style]);
+  }
+}
+
 function formatInstant(
   instant: Instant,
   style: keyof typeof STYLES,
@@ -29,7 +45,7 @@ function formatInstant(
   timeZone: string,
 ): string {
   const cacheKey = `${style}|${locale}|${timeZone}`;
-  const format = formatCache.get(cacheKey) ?? new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone });
+  const format = formatCache.get(cacheKey) ?? createFormat(style, locale, timeZone);
   formatCache.set(cacheKey, format);
   return format.format(new Date(instant));
 }
@@ -54,21 +70,33 @@ export function getHour(instant: Instant, timeZone: string): number {
   return parseInt(formatInstant(instant, 'numericHour', 'en-GB', timeZone), 10) % 24;
 }
 
+/** date-fns parses and formats a calendar date in the same zone, so the zone cancels out. */
+function transformCalendarDate(calendarDate: string, transform: (date: Date) => Date): string {
+  return formatISO(transform(parseISO(calendarDate)), { representation: 'date' });
+}
+
 export function addCalendarDays(calendarDate: string, dayCount: number): string {
-  return new Date(parseCalendarDate(calendarDate).getTime() + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return transformCalendarDate(calendarDate, (date) => addDays(date, dayCount));
+}
+
+/** 29 February becomes 28 February in a common year. */
+export function subtractCalendarYears(calendarDate: string, yearCount: number): string {
+  return transformCalendarDate(calendarDate, (date) => subYears(date, yearCount));
 }
 
 /** Monday to Sunday of the week that contains `calendarDate`. */
 export function getWeekRange(calendarDate: string): DateRange {
-  const daysSinceMonday = (parseCalendarDate(calendarDate).getUTCDay() + 6) % 7;
-  const dateFrom = addCalendarDays(calendarDate, -daysSinceMonday);
-  return { dateFrom, dateTo: addCalendarDays(dateFrom, 6) };
+  return {
+    dateFrom: transformCalendarDate(calendarDate, startOfISOWeek),
+    dateTo: transformCalendarDate(calendarDate, endOfISOWeek),
+  };
 }
 
 export function getMonthRange(calendarDate: string): DateRange {
-  const getFirstDay = (date: string) => `${date.slice(0, 8)}01`;
-  const dateFrom = getFirstDay(calendarDate);
-  return { dateFrom, dateTo: addCalendarDays(getFirstDay(addCalendarDays(dateFrom, 31)), -1) };
+  return {
+    dateFrom: transformCalendarDate(calendarDate, startOfMonth),
+    dateTo: transformCalendarDate(calendarDate, endOfMonth),
+  };
 }
 
 export function formatTime(instant: Instant, locale: string, timeZone: string): string {

@@ -15,18 +15,19 @@ export function maskAccountNumber(accountNumber: string): string {
   return `••••${NO_BREAK_SPACE}${accountNumber.slice(-4)}`;
 }
 
-/** The server stores digits only. A number of 12 or more, with no leading zero, has a country code. */
+/** The server stores digits only. A country code follows 00, or starts a number of 12 or more digits. */
 export function restorePlusSign(phoneNumber: string): string {
-  return /^[1-9]\d{11,}$/.test(phoneNumber) ? `+${phoneNumber}` : phoneNumber;
+  return phoneNumber.replace(/^00(?=[1-9])|^(?=[1-9]\d{11,}$)/, '+');
 }
 
 /** Groups digits in threes from the right. A single leading digit joins the first group: `0700 000 123`. */
 export function formatPhoneNumber(phoneNumber: string): string {
-  const grouped = phoneNumber
+  const dialledNumber = restorePlusSign(phoneNumber.trim());
+  const grouped = dialledNumber
     .replace(/\D/g, '')
     .replace(/\B(?=(\d{3})+$)/g, NO_BREAK_SPACE)
     .replace(/^(\d)\s/, '$1');
-  return restorePlusSign(phoneNumber.trim()).startsWith('+') ? `+${grouped}` : grouped;
+  return dialledNumber.startsWith('+') ? `+${grouped}` : grouped;
 }
 
 export function getFirstName(fullName: string): string {

@@ -1,10 +1,11 @@
 /** Input rules that the forms share. They mirror the server's, which validates every request again. */
 import * as z from 'zod/mini';
 
-import { isValidCalendarDate } from '@/lib/dates';
+import { isValidCalendarDate, subtractCalendarYears } from '@/lib/dates';
 
 const MIN_AGE_YEARS = 18;
 const MAX_AGE_YEARS = 120;
+const MIN_IMPLIED_INTERNATIONAL_LENGTH = 12;
 
 const DASHES = /[\u2010-\u2015\u2212]/g;
 // Phones wrap a number copied from Contacts in invisible text-direction marks.
@@ -31,6 +32,11 @@ function foldToAscii(text: string): string {
     .replace(ARABIC_INDIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
 }
 
+/** Returns the digits of `text` in ASCII. An iPhone's Arabic number pad types Arabic-Indic ones. */
+export function extractDigits(text: string): string {
+  return foldToAscii(text).replace(/\D/g, '');
+}
+
 /** Returns an ID or registration number in upper case, without spaces or hyphens. */
 export function normaliseIdentifier(identifier: string): string {
   return foldToAscii(identifier).replace(/[\s-]/g, '').toUpperCase();
@@ -45,10 +51,12 @@ function isValidPhone(phone: string): boolean {
   return PHONE_CHARACTERS.test(phone) && digitCount >= 7 && digitCount <= 15;
 }
 
-/** 29 February becomes 28 February in a common year. */
-function subtractYears(calendarDate: string, yearCount: number): string {
-  const result = `${Number(calendarDate.slice(0, 4)) - yearCount}${calendarDate.slice(4)}`;
-  return isValidCalendarDate(result) ? result : result.replace(/-29$/, '-28');
+/** A stored number is digits only. One too short to imply a country code keeps its plus sign as 00. */
+function normalisePhone(phone: string): string {
+  const digits = extractDigits(phone);
+  return /^\(?\+[1-9]/.test(phone) && digits.length < MIN_IMPLIED_INTERNATIONAL_LENGTH
+    ? `00${digits}`
+    : digits;
 }
 
 /** `today` is the bank's date. Someone born on 29 February comes of age on 1 March in a common year. */
@@ -56,8 +64,8 @@ export function getDateOfBirthError(dateOfBirth: string, today: string): string 
   if (!/^\d{4}-\d{2}-\d{2}$/.test(dateOfBirth)) return 'Enter the day, the month and a four-digit year.';
   if (!isValidCalendarDate(dateOfBirth)) return 'This date doesn’t exist. Check the day and month.';
   if (dateOfBirth > today) return 'This date is in the future.';
-  if (dateOfBirth > subtractYears(today, MIN_AGE_YEARS)) return FIELD_MESSAGES.under_age;
-  return dateOfBirth < subtractYears(today, MAX_AGE_YEARS) ? FIELD_MESSAGES.too_old : null;
+  if (dateOfBirth > subtractCalendarYears(today, MIN_AGE_YEARS)) return FIELD_MESSAGES.under_age;
+  return dateOfBirth < subtractCalendarYears(today, MAX_AGE_YEARS) ? FIELD_MESSAGES.too_old : null;
 }
 
 export function createTextSchema(emptyMessage: string, maxLength: number) {
@@ -96,7 +104,7 @@ export function createChoiceSchema<Value extends NonNullable<unknown>>(emptyMess
 export const phoneSchema = z.string().check(
   z.overwrite((phone) => foldToAscii(phone).trim()),
   z.refine(isValidPhone, FIELD_MESSAGES.invalid_phone),
-  z.overwrite((phone) => phone.replace(/\D/g, '')),
+  z.overwrite(normalisePhone),
 );
 
 export const optionalEmailSchema = z.string().check(

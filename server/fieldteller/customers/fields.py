@@ -17,6 +17,7 @@ from fieldteller.schemas import UserText
 MIN_AGE_YEARS = 18
 MAX_AGE_YEARS = 120
 
+_COUNTRY_CODE_PREFIX = re.compile(r"\(?\+[1-9]")
 _PHONE_CHARACTERS = re.compile(r"[0-9+()./\s-]*")
 _IDENTIFIER = re.compile(r"[A-Z0-9/.]{4,34}")
 
@@ -31,7 +32,9 @@ def _parse_phone(phone: str) -> str:
     digits = normalise_phone(phone)
     if not _PHONE_CHARACTERS.fullmatch(unidecode(phone)) or not 7 <= len(digits) <= 15:
         raise PydanticCustomError("invalid_phone", "must have 7 to 15 digits and no letters")
-    return digits
+    # A number too short to imply a country code keeps its plus sign as 00, which search ignores.
+    is_short_international = _COUNTRY_CODE_PREFIX.match(unidecode(phone).strip()) and len(digits) < 12
+    return f"00{digits}" if is_short_international else digits
 
 
 def _parse_identifier(identifier: str) -> str:
