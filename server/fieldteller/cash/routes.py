@@ -24,6 +24,7 @@ from fieldteller.cash.schemas import (
 )
 from fieldteller.context import Context
 from fieldteller.schemas import Id, Page
+from fieldteller.snapshots import read_snapshot
 from fieldteller.submissions.models import SubmissionKind
 from fieldteller.submissions.queries import get_submission_fields
 
@@ -35,7 +36,7 @@ def get_cash_position(
     context: Context, caller: CurrentAgent, query: Annotated[CashPositionQuery, Query()]
 ) -> CashPosition:
     """The caller's cash, or with `agentId` that of an agent whom the caller supervises."""
-    with context.database.read() as db:
+    with read_snapshot(context.database) as db:
         agent = get_accessible_agent(db, caller, query.agent_id)
         return positions.get_cash_position(db, agent.id, query.queued_id)
 
