@@ -58,7 +58,9 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
+    // The text is English, and a right-to-left phone would otherwise mirror every screen and keypad.
+    ['expo-localization', { supportsRTL: false }],
     'expo-background-task',
     ['expo-dev-client', { addGeneratedScheme: isDevelopmentBuild }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 140, backgroundColor: PAPER }],

@@ -26,7 +26,9 @@ export function usePermission(adapter: PermissionAdapter): Permission {
     isDenied: status === 'denied' || status === 'blocked',
     canAskAgain: status === 'denied',
     async requestPermission() {
-      const nextStatus = await adapter.requestPermission();
+      // On Android a request pauses the app even when the permission is granted, which refetches everything.
+      const currentStatus = await adapter.getPermission();
+      const nextStatus = currentStatus === 'granted' ? currentStatus : await adapter.requestPermission();
       setStatus(nextStatus);
       return nextStatus === 'granted';
     },

@@ -23,6 +23,9 @@ export function useAppLifecycle(): void {
   }, [backgroundTask, session, synchronise]);
 
   useEffect(() => {
-    screenPrivacy.setIsEnabled(isSignedIn).catch(ignoreError);
+    if (!isSignedIn) return;
+    screenPrivacy.setIsEnabled(true).catch(ignoreError);
+    // Android can recreate the activity in a running process, and the library skips a repeated enable.
+    return () => void screenPrivacy.setIsEnabled(false).catch(ignoreError);
   }, [screenPrivacy, isSignedIn]);
 }
