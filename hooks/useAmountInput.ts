@@ -14,6 +14,7 @@ export interface AmountInput {
 export function useAmountInput(
   amountMinor: number | null,
   onChange: (amountMinor: number | null) => void,
+  onValidityChange?: (isValid: boolean) => void,
 ): AmountInput {
   const { amountFormat } = useFormatters();
   const [draft, setDraft] = useState<{ text: string; amountMinor: number | null }>({
@@ -30,6 +31,7 @@ export function useAmountInput(
     const nextAmountMinor = nextResult.isValid ? nextResult.amountMinor : null;
     setDraft({ text: nextText, amountMinor: nextAmountMinor });
     onChange(nextAmountMinor);
+    onValidityChange?.(nextResult.isValid || nextResult.cause === 'empty');
   }
 
   return {

@@ -5,9 +5,13 @@ export interface ScreenSize {
   isNarrow: boolean;
   /** Side-by-side layouts stack at this text size. */
   hasLargeText: boolean;
+  /** Large text on a narrow screen: decorative icons are omitted, or words would break in the middle. */
+  hasShortLines: boolean;
 }
 
 export function useScreenSize(): ScreenSize {
   const { width, height, fontScale } = useWindowDimensions();
-  return { isShort: height < 700, isNarrow: width < 360, hasLargeText: fontScale >= 1.4 };
+  const isNarrow = width < 360;
+  const hasLargeText = fontScale >= 1.4;
+  return { isShort: height < 700, isNarrow, hasLargeText, hasShortLines: hasLargeText && isNarrow };
 }

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Field, fieldStyles } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
+import { extractDigits } from '@/lib/forms/fields';
 import { CODE_LENGTH } from '@/lib/session/forms';
 
 interface CodeFieldProps {
@@ -41,7 +42,7 @@ export function CodeField({ value, onChange, error }: CodeFieldProps) {
           autoComplete="one-time-code"
           selectionColor="transparent"
           value={value}
-          onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+          onChangeText={(text) => onChange(extractDigits(text).slice(0, CODE_LENGTH))}
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>

@@ -29,9 +29,11 @@ export function FilterSheet({ filters, hasAgentFilter, onApply, onClose }: Filte
   const { hasLargeText } = useScreenSize();
   const [draft, setDraft] = useState(filters);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isMinAmountValid, setIsMinAmountValid] = useState(true);
+  const [isMaxAmountValid, setIsMaxAmountValid] = useState(true);
   const nextFilters = expandShortYears(draft);
   const draftErrors = getFilterErrors(nextFilters);
-  const hasErrors = Object.keys(draftErrors).length > 0;
+  const hasErrors = Object.keys(draftErrors).length > 0 || !isMinAmountValid || !isMaxAmountValid;
   const errors = isSubmitted ? draftErrors : {};
   const amountStyle = hasLargeText ? styles.stackedAmount : styles.amount;
 
@@ -113,6 +115,7 @@ export function FilterSheet({ filters, hasAgentFilter, onApply, onClose }: Filte
             label="Lowest amount"
             value={draft.minAmountMinor}
             onChange={(minAmountMinor) => changeDraft({ minAmountMinor })}
+            onValidityChange={setIsMinAmountValid}
           />
         </View>
         <View style={amountStyle}>
@@ -120,6 +123,7 @@ export function FilterSheet({ filters, hasAgentFilter, onApply, onClose }: Filte
             label="Highest amount"
             value={draft.maxAmountMinor}
             onChange={(maxAmountMinor) => changeDraft({ maxAmountMinor })}
+            onValidityChange={setIsMaxAmountValid}
             error={errors.maxAmountMinor}
           />
         </View>

@@ -1,13 +1,13 @@
 import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CameraLayout } from '@/components/photos/CameraLayout';
 import type { PhotoSubject } from '@/components/photos/subjects';
 import { Viewfinder } from '@/components/photos/Viewfinder';
-import { ActivityBoundary } from '@/components/session/ActivityBoundary';
+import { AppModal } from '@/components/ui/AppModal';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -45,50 +45,46 @@ export function CameraModal({ subject, onPhotoAccepted, onClose }: CameraModalPr
   const retakePhoto = () => setPhoto(null);
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={subject.name}
+    <AppModal
+      label={subject.name}
       onRequestClose={photo ? retakePhoto : onClose}
+      style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
       <StatusBar style="light" />
-      <ActivityBoundary style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-        <View style={styles.header}>
-          <IconButton
-            variant="plain"
-            icon="close"
-            label="Close camera"
-            color={colors.white}
-            onPress={onClose}
+      <View style={styles.header}>
+        <IconButton
+          variant="plain"
+          icon="close"
+          label="Close camera"
+          color={colors.white}
+          onPress={onClose}
+        />
+        <Text role="heading" variant="heading" color={colors.white} style={styles.title}>
+          {subject.name}
+        </Text>
+      </View>
+      {photo ? (
+        <CameraLayout
+          caption="Is it sharp, with no glare?"
+          controls={
+            <ButtonRow weights={[2, 3]}>
+              <PreviewButton label="Retake" onPress={retakePhoto} />
+              <PreviewButton isPrimary label="Use photo" onPress={() => onPhotoAccepted(photo)} />
+            </ButtonRow>
+          }
+        >
+          <Image
+            source={photo.uri}
+            cachePolicy="none"
+            contentFit="contain"
+            accessibilityLabel={`Preview: ${subject.name}`}
+            style={StyleSheet.absoluteFill}
           />
-          <Text role="heading" variant="heading" color={colors.white} style={styles.title}>
-            {subject.name}
-          </Text>
-        </View>
-        {photo ? (
-          <CameraLayout
-            caption="Is it sharp, with no glare?"
-            controls={
-              <ButtonRow weights={[2, 3]}>
-                <PreviewButton label="Retake" onPress={retakePhoto} />
-                <PreviewButton isPrimary label="Use photo" onPress={() => onPhotoAccepted(photo)} />
-              </ButtonRow>
-            }
-          >
-            <Image
-              source={photo.uri}
-              cachePolicy="none"
-              contentFit="contain"
-              accessibilityLabel={`Preview: ${subject.name}`}
-              style={StyleSheet.absoluteFill}
-            />
-          </CameraLayout>
-        ) : (
-          <Viewfinder subject={subject} onPhotoTaken={setPhoto} />
-        )}
-      </ActivityBoundary>
-    </Modal>
+        </CameraLayout>
+      ) : (
+        <Viewfinder subject={subject} onPhotoTaken={setPhoto} />
+      )}
+    </AppModal>
   );
 }
 

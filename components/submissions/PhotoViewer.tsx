@@ -1,12 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActivityBoundary } from '@/components/session/ActivityBoundary';
 import { AuthenticatedPhoto } from '@/components/submissions/AuthenticatedPhoto';
+import { AppModal } from '@/components/ui/AppModal';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -49,71 +49,59 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label="Photo viewer"
-      onRequestClose={onClose}
-    >
+    <AppModal label="Photo viewer" onRequestClose={onClose}>
       <StatusBar style="light" />
       <GestureHandlerRootView style={styles.backdrop}>
-        <ActivityBoundary style={styles.fill}>
-          <View
-            onAccessibilityEscape={onClose}
-            style={[styles.fill, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
-          >
-            <View style={styles.bar}>
-              <View style={styles.fill}>
-                <Text role="heading" variant="heading" color={colors.white}>
-                  {label}
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.fill, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+        >
+          <View style={styles.bar}>
+            <View style={styles.fill}>
+              <Text role="heading" variant="heading" color={colors.white}>
+                {label}
+              </Text>
+              {hasSeveralPhotos ? (
+                <Text variant="small" color={colors.onDarkSecondary}>
+                  {`${index + 1} of ${photos.length}`}
                 </Text>
-                {hasSeveralPhotos ? (
-                  <Text variant="small" color={colors.onDarkSecondary}>
-                    {`${index + 1} of ${photos.length}`}
-                  </Text>
-                ) : null}
-              </View>
-              <ViewerButton icon="close" label="Close" onPress={onClose} />
-            </View>
-            <GestureDetector gesture={gesture}>
-              <View collapsable={false} onLayout={onFrameLayout} style={styles.frame}>
-                <Animated.View style={[styles.fill, contentStyle]}>
-                  <AuthenticatedPhoto
-                    key={url}
-                    isFullScreen
-                    url={url}
-                    label={label}
-                    contentFit="contain"
-                    style={styles.fill}
-                  />
-                </Animated.View>
-              </View>
-            </GestureDetector>
-            <View style={styles.bar}>
-              {hasSeveralPhotos ? (
-                <ViewerButton
-                  icon="chevron-back"
-                  label="Previous photo"
-                  onPress={() => showAdjacentPhoto(-1)}
-                />
-              ) : null}
-              <View style={styles.zoomButtons}>
-                <ViewerButton icon="remove" label="Zoom out" onPress={() => zoomBy(1 / ZOOM_STEP)} />
-                <ViewerButton icon="add" label="Zoom in" onPress={() => zoomBy(ZOOM_STEP)} />
-              </View>
-              {hasSeveralPhotos ? (
-                <ViewerButton
-                  icon="chevron-forward"
-                  label="Next photo"
-                  onPress={() => showAdjacentPhoto(1)}
-                />
               ) : null}
             </View>
+            <ViewerButton icon="close" label="Close" onPress={onClose} />
           </View>
-        </ActivityBoundary>
+          <GestureDetector gesture={gesture}>
+            <View collapsable={false} onLayout={onFrameLayout} style={styles.frame}>
+              <Animated.View style={[styles.fill, contentStyle]}>
+                <AuthenticatedPhoto
+                  key={url}
+                  isFullScreen
+                  url={url}
+                  label={label}
+                  contentFit="contain"
+                  style={styles.fill}
+                />
+              </Animated.View>
+            </View>
+          </GestureDetector>
+          <View style={styles.bar}>
+            {hasSeveralPhotos ? (
+              <ViewerButton
+                icon="chevron-back"
+                label="Previous photo"
+                onPress={() => showAdjacentPhoto(-1)}
+              />
+            ) : null}
+            <View style={styles.zoomButtons}>
+              <ViewerButton icon="remove" label="Zoom out" onPress={() => zoomBy(1 / ZOOM_STEP)} />
+              <ViewerButton icon="add" label="Zoom in" onPress={() => zoomBy(ZOOM_STEP)} />
+            </View>
+            {hasSeveralPhotos ? (
+              <ViewerButton icon="chevron-forward" label="Next photo" onPress={() => showAdjacentPhoto(1)} />
+            ) : null}
+          </View>
+        </View>
       </GestureHandlerRootView>
-    </Modal>
+    </AppModal>
   );
 }
 

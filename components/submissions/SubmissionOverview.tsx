@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
 import { useAgent } from '@/context/SessionContext';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import type { SubmissionDetail } from '@/lib/api/submissions';
 import { NO_BREAK_SPACE } from '@/lib/formatting';
 
@@ -22,6 +23,7 @@ interface SubmissionOverviewProps {
 function SummaryCard({ submission }: { submission: SubmissionDetail }) {
   const agent = useAgent();
   const { formatDayAndTime } = useFormatters();
+  const { hasShortLines } = useScreenSize();
   const view = getKindView(submission.kind);
   const origin = [
     `Sent by ${submission.requesterId === agent.id ? 'you' : submission.requesterName}`,
@@ -32,7 +34,7 @@ function SummaryCard({ submission }: { submission: SubmissionDetail }) {
   return (
     <Card>
       <View style={styles.identity}>
-        <IconTile icon={view.icon} size={44} />
+        {hasShortLines ? null : <IconTile icon={view.icon} size={44} />}
         <View style={styles.names}>
           <Text variant="heading">{view.getSubject(submission)}</Text>
           <Text variant="small" color={colors.secondary}>

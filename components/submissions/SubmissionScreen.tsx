@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { getKindView } from '@/components/submissions/kinds';
 import { SubmissionStatusPill } from '@/components/submissions/StatusPill';
 import { Screen } from '@/components/ui/Screen';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import type { SubmissionDetail } from '@/lib/api/submissions';
 
 interface SubmissionScreenProps {
@@ -16,10 +17,12 @@ interface SubmissionScreenProps {
 /** The frame of a submission's detail: its kind as the title, and its status beside it. */
 export function SubmissionScreen({ submission, footer, children }: SubmissionScreenProps) {
   const queryClient = useQueryClient();
+  const { hasLargeText } = useScreenSize();
+  const statusPill = submission && <SubmissionStatusPill status={submission.status} />;
   return (
     <Screen
       title={submission ? getKindView(submission.kind).title : 'Submission'}
-      headerRight={submission && <SubmissionStatusPill status={submission.status} />}
+      headerRight={hasLargeText ? null : statusPill}
       footer={footer}
       onRefresh={() =>
         queryClient.invalidateQueries({
@@ -27,6 +30,7 @@ export function SubmissionScreen({ submission, footer, children }: SubmissionScr
         })
       }
     >
+      {hasLargeText ? statusPill : null}
       {children}
     </Screen>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AmountDisplay } from '@/components/ui/AmountDisplay';
 import { Keypad } from '@/components/ui/Keypad';
@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { colors, spacing } from '@/constants/theme';
 import { type AmountInput, useAmountInput } from '@/hooks/useAmountInput';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement, useLiveRegion } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useScreenSize } from '@/hooks/useScreenSize';
 import { appendAmountKey, formatAmountEntry } from '@/lib/amounts';
@@ -17,6 +17,8 @@ interface AmountFieldProps {
   /** Minor units, or null while the field is empty or not a valid amount. */
   value: number | null;
   onChange(amountMinor: number | null): void;
+  /** Tells an optional field that is empty, which is valid, from one whose text is not an amount. */
+  onValidityChange?(isValid: boolean): void;
   onBlur?(): void;
   hint?: string;
   error?: string;
@@ -36,17 +38,13 @@ function KeypadAmountField({
   const { amountFormat, currency } = useFormatters();
   const { isShort } = useScreenSize();
   const { typed, padding } = formatAmountEntry(input.text, amountFormat);
+  const liveRegionProps = useLiveRegion(`${label}, ${currency} ${typed}${padding}`);
   useAnnouncement(error);
 
   return (
     <View style={styles.keypadField}>
       <View style={styles.figure}>
-        <View
-          accessible
-          role="status"
-          aria-live="polite"
-          aria-label={`${label}, ${currency} ${typed}${padding}`}
-        >
+        <View {...liveRegionProps}>
           <AmountDisplay
             currency={currency}
             digits={typed}
@@ -77,7 +75,13 @@ function KeypadAmountField({
 
 export function AmountField(props: AmountFieldProps) {
   const { amountFormat, currency } = useFormatters();
-  const input = useAmountInput(props.value, props.onChange);
+  const input = useAmountInput(props.value, props.onChange, props.onValidityChange);
+
+  // iOS's decimal pad has one separator key. It follows the phone's region, which can differ from its locale.
+  function changeText(text: string): void {
+    const isSeparatorKey = Platform.OS === 'ios' && [`${input.text}.`, `${input.text},`].includes(text);
+    input.changeText(isSeparatorKey ? input.text + amountFormat.decimalSeparator : text);
+  }
 
   if (props.variant === 'keypad') return <KeypadAmountField {...props} input={input} />;
   return (
@@ -86,7 +90,7 @@ export function AmountField(props: AmountFieldProps) {
       prefix={currency}
       inputMode={amountFormat.minorUnits > 0 ? 'decimal' : 'numeric'}
       value={input.text}
-      onChangeText={input.changeText}
+      onChangeText={changeText}
       onBlur={props.onBlur}
       hint={props.hint}
       error={input.parseError ?? props.error}

@@ -6,6 +6,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radii, sizes, spacing, type Tone } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useToneColors } from '@/hooks/useBrandColors';
+import { useScreenSize } from '@/hooks/useScreenSize';
 
 interface BannerProps {
   tone?: Tone;
@@ -31,13 +32,14 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
 
 export function Banner({ tone = 'info', icon, title, message, emphasis, onPress, action }: BannerProps) {
   const { color, tint } = useToneColors(tone);
+  const { hasLargeText, hasShortLines } = useScreenSize();
   const text = [title, message].filter(Boolean).join(' ');
   useAnnouncement(text);
 
   const bannerStyle = [styles.banner, { backgroundColor: tint }];
   const content = (
     <>
-      <Icon name={icon ?? DEFAULT_ICONS[tone]} color={color} />
+      {hasShortLines ? null : <Icon name={icon ?? DEFAULT_ICONS[tone]} color={color} />}
       <Text
         role={onPress ? undefined : 'alert'}
         variant="small"
@@ -59,10 +61,14 @@ export function Banner({ tone = 'info', icon, title, message, emphasis, onPress,
     );
   }
   return (
-    <View style={bannerStyle}>
+    <View style={[bannerStyle, hasLargeText && styles.wrapped]}>
       {content}
       {action ? (
-        <Touchable disabled={action.isDisabled} onPress={() => action.onPress()} style={styles.action}>
+        <Touchable
+          disabled={action.isDisabled}
+          onPress={() => action.onPress()}
+          style={[styles.action, hasLargeText && styles.stackedAction]}
+        >
           <Text variant="label" color={color} style={styles.actionLabel}>
             {action.label}
           </Text>
@@ -88,5 +94,7 @@ const styles = StyleSheet.create({
     maxWidth: '40%',
     justifyContent: 'center',
   },
+  wrapped: { flexWrap: 'wrap', rowGap: 0 },
+  stackedAction: { width: '100%', maxWidth: '100%' },
   actionLabel: { textAlign: 'right', textDecorationLine: 'underline' },
 });

@@ -1,12 +1,14 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import { Animated, Easing, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, type ReactNode, useContext, useEffect, useLayoutEffect, useState } from 'react';
+import { Animated, Easing, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActivityBoundary } from '@/components/session/ActivityBoundary';
+import { AppModal } from '@/components/ui/AppModal';
 import { IconButton } from '@/components/ui/IconButton';
+import { SheetScrollView } from '@/components/ui/SheetScrollView';
 import { Text } from '@/components/ui/Text';
 import { colors, durationsMs, radii, spacing } from '@/constants/theme';
+import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 interface BottomSheetProps {
@@ -21,8 +23,12 @@ interface BottomSheetProps {
 
 const SLIDE_DISTANCE = 120;
 
+/** Inside a sheet, the function that shows another sheet above it. */
+const NestedSheetContext = createContext<((sheet: BottomSheetProps | null) => void) | null>(null);
+
 function SheetPanel({ title, onClose, children, footer, isScrollable = true }: BottomSheetProps) {
   const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
   const isMotionReduced = useReducedMotion();
   const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
 
@@ -48,22 +54,16 @@ function SheetPanel({ title, onClose, children, footer, isScrollable = true }: B
       />
       <Animated.View
         onAccessibilityEscape={onClose}
-        style={[
-          styles.sheet,
-          !isScrollable && styles.fill,
-          { paddingBottom: Math.max(insets.bottom, spacing.lg), transform: [{ translateY }] },
-        ]}
+        style={[styles.sheet, !isScrollable && styles.fill, { paddingBottom, transform: [{ translateY }] }]}
       >
         <View style={styles.header}>
-          <Text role="heading" variant="heading" style={styles.fill}>
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.5} style={styles.fill}>
             {title}
           </Text>
           <IconButton icon="close" label="Close" onPress={onClose} />
         </View>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <SheetScrollView>{children}</SheetScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
@@ -73,22 +73,50 @@ function SheetPanel({ title, onClose, children, footer, isScrollable = true }: B
   );
 }
 
-export function BottomSheet(props: BottomSheetProps) {
+function SheetModal(props: BottomSheetProps) {
+  const [nestedSheet, setNestedSheet] = useState<BottomSheetProps | null>(null);
+  const topSheet = nestedSheet ?? props;
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={props.title}
-      visible={props.isVisible}
-      onRequestClose={props.onClose}
+    <AppModal
+      isTransparent
+      label={topSheet.title}
+      isVisible={props.isVisible}
+      onRequestClose={topSheet.onClose}
     >
-      <ActivityBoundary style={styles.fill}>
-        <SheetPanel {...props} />
-      </ActivityBoundary>
-    </Modal>
+      <View
+        collapsable={false}
+        accessibilityElementsHidden={nestedSheet !== null}
+        importantForAccessibility={nestedSheet ? 'no-hide-descendants' : 'auto'}
+        style={styles.fill}
+      >
+        <NestedSheetContext value={setNestedSheet}>
+          <SheetPanel {...props} />
+        </NestedSheetContext>
+      </View>
+      {nestedSheet ? (
+        <View style={StyleSheet.absoluteFill}>
+          <SheetPanel {...nestedSheet} />
+        </View>
+      ) : null}
+    </AppModal>
   );
+}
+
+/**
+ * A sheet inside another renders in its parent's modal. iOS dismisses only the upper of two modals
+ * that unmount together, as they would at sign-out, and the lower one then blocks the app.
+ */
+export function BottomSheet(props: BottomSheetProps) {
+  const setNestedSheet = useContext(NestedSheetContext);
+
+  useLayoutEffect(() => {
+    if (!setNestedSheet || !props.isVisible) return;
+    setNestedSheet(props);
+    return () => setNestedSheet(null);
+  }, [props, setNestedSheet]);
+
+  return setNestedSheet ? null : <SheetModal {...props} />;
 }
 
 const styles = StyleSheet.create({
@@ -107,6 +135,5 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
 });

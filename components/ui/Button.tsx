@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useBrandColors } from '@/hooks/useBrandColors';
+import { useScreenSize } from '@/hooks/useScreenSize';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'destructive' | 'link';
 
@@ -48,13 +49,14 @@ export function Button({
 }: ButtonProps) {
   const isUnavailable = isDisabled || Boolean(disabledReason);
   const palette = getPalette(variant, isUnavailable, useBrandColors().color);
+  const { hasShortLines } = useScreenSize();
   const isSmall = size === 'small';
   const regularTextVariant = variant === 'link' ? 'strong' : 'heading';
 
   return (
     <View style={[styles.container, style]}>
       {disabledReason ? (
-        <Text variant="small" color={colors.secondary} align="center">
+        <Text variant="small" color={colors.secondary} align="center" maxFontSizeMultiplier={1.5}>
           {disabledReason}
         </Text>
       ) : null}
@@ -72,7 +74,9 @@ export function Button({
         ]}
       >
         {isLoading ? <ActivityIndicator aria-hidden color={palette.text} /> : null}
-        {icon && !isLoading ? <Icon name={icon} size={isSmall ? 18 : 20} color={palette.text} /> : null}
+        {icon && !isLoading && !hasShortLines ? (
+          <Icon name={icon} size={isSmall ? 18 : 20} color={palette.text} />
+        ) : null}
         <Text variant={isSmall ? 'label' : regularTextVariant} color={palette.text} style={styles.label}>
           {label}
         </Text>

@@ -4,6 +4,7 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 import { Field } from '@/components/ui/Field';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { spacing } from '@/constants/theme';
+import { extractDigits } from '@/lib/forms/fields';
 
 interface DateFieldProps {
   label: string;
@@ -39,7 +40,7 @@ export function DateField({ label, value, onChange, onBlur, hint, error }: DateF
   const parts = joinDate(draft) === value ? draft : splitDate(value);
 
   function changePart(part: keyof DateParts, text: string): void {
-    const nextParts = { ...parts, [part]: text.replace(/\D/g, '') };
+    const nextParts = { ...parts, [part]: extractDigits(text) };
     setDraft(nextParts);
     onChange(joinDate(nextParts));
     if (part === 'day' && nextParts.day.length === 2) monthRef.current?.focus();

@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
+import { useScreenSize } from '@/hooks/useScreenSize';
 
 interface DetailRowProps {
   label: string;
@@ -17,13 +18,15 @@ interface DetailRowProps {
 
 /** A label and its value. The value moves to its own line when both do not fit. */
 export function DetailRow({ label, value, valueColor, onPress, isCompact = false }: DetailRowProps) {
+  // A phone number or an amount is one word, and has to fit the line.
+  const maxFontScale = useScreenSize().isNarrow ? 1.7 : 2;
   const content = (
     <View style={styles.pair}>
       <Text color={colors.secondary} style={styles.label}>
         {label}
       </Text>
       {typeof value === 'string' || typeof value === 'number' ? (
-        <Text variant="strong" color={valueColor} style={styles.value}>
+        <Text variant="strong" color={valueColor} maxFontSizeMultiplier={maxFontScale} style={styles.value}>
           {value}
         </Text>
       ) : (

@@ -47,12 +47,10 @@ export function ListRow({
   'aria-label': ariaLabel,
   tabIndex,
 }: ListRowProps) {
-  const { hasLargeText, isNarrow } = useScreenSize();
-  // Otherwise words break in the middle.
-  const isTextOnly = hasLargeText && isNarrow;
+  const { hasLargeText, hasShortLines } = useScreenSize();
   const content = (
     <>
-      {isTextOnly ? null : leading}
+      {hasShortLines ? null : leading}
       <View style={styles.text}>
         <Text variant="strong" color={isDisabled ? colors.secondary : titleColor}>
           {title}

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { useBrandColors } from '@/hooks/useBrandColors';
+import { useScreenSize } from '@/hooks/useScreenSize';
 
 export interface Option<Value> {
   value: Value;
@@ -36,6 +37,7 @@ export function OptionCards<Value extends string | number>({
   error,
 }: OptionCardsProps<Value>) {
   const { color } = useBrandColors();
+  const { hasShortLines } = useScreenSize();
   return (
     <Field label={isLabelHidden ? undefined : label} error={error}>
       <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -55,7 +57,7 @@ export function OptionCards<Value extends string | number>({
                 option.isDisabled && styles.disabled,
               ]}
             >
-              {option.icon ? (
+              {option.icon && !hasShortLines ? (
                 <IconTile icon={option.icon} tone={option.isDisabled ? 'neutral' : 'brand'} />
               ) : null}
               <View style={styles.text}>

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { colors, durationsMs, radii, spacing } from '@/constants/theme';
+import { useLiveRegion } from '@/hooks/useAnnouncement';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 interface PinDotsProps {
@@ -14,6 +15,7 @@ interface PinDotsProps {
 const SHAKE_OFFSETS = [-12, 12, -8, 8, -4, 0];
 
 export function PinDots({ filledCount, dotCount, rejectionCount }: PinDotsProps) {
+  const liveRegionProps = useLiveRegion(`${filledCount} of ${dotCount} digits entered`);
   const isMotionReduced = useReducedMotion();
   const [translateX] = useState(() => new Animated.Value(0));
 
@@ -29,13 +31,7 @@ export function PinDots({ filledCount, dotCount, rejectionCount }: PinDotsProps)
   }, [isMotionReduced, rejectionCount, translateX]);
 
   return (
-    <Animated.View
-      accessible
-      role="status"
-      aria-live="polite"
-      aria-label={`${filledCount} of ${dotCount} digits entered`}
-      style={[styles.dots, { transform: [{ translateX }] }]}
-    >
+    <Animated.View {...liveRegionProps} style={[styles.dots, { transform: [{ translateX }] }]}>
       {Array.from({ length: dotCount }, (_, index) => (
         <View key={index} style={[styles.dot, index < filledCount && styles.filledDot]} />
       ))}

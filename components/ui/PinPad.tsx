@@ -90,7 +90,13 @@ export function PinPad({ title, subtitle, emphasis, icon = 'lock-closed', onComp
         <View style={styles.status}>
           {isChecking ? <ActivityIndicator aria-label="Checking" color={colors.secondary} /> : null}
           {error ? (
-            <Text role="alert" variant="label" color={colors.danger} align="center">
+            <Text
+              role="alert"
+              variant="label"
+              color={colors.danger}
+              align="center"
+              maxFontSizeMultiplier={1.5}
+            >
               {error}
             </Text>
           ) : null}

@@ -10,11 +10,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenHeader, type ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import { StepBar, type StepBarProps } from '@/components/ui/StepBar';
 import { colors, spacing } from '@/constants/theme';
+import { useBottomPadding } from '@/hooks/useBottomPadding';
+import { useScreenSize } from '@/hooks/useScreenSize';
 
 interface ScreenProps extends Partial<ScreenHeaderProps> {
   children: ReactNode;
   step?: StepBarProps;
-  /** Pinned to the bottom, above the keyboard. */
+  /** Pinned above the keyboard, except with large text on a short screen, where it would hide the body. */
   footer?: ReactNode;
   /** False for a body that scrolls itself, such as a virtualised list; it then gets no padding. */
   isScrollable?: boolean;
@@ -40,9 +42,12 @@ export function Screen({
   ...headerProps
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const { isShort, hasLargeText } = useScreenSize();
+  const isFooterInBody = isScrollable && isShort && hasLargeText;
+  const hasPinnedFooter = Boolean(footer) && !isFooterInBody;
   const [footerHeight, setFooterHeight] = useState(0);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const bottomPadding = Math.max(insets.bottom, spacing.lg);
+  const bottomPadding = useBottomPadding();
   const keyboardOverlap = bottomPadding - spacing.md;
 
   async function refreshContent(): Promise<void> {
@@ -71,15 +76,20 @@ export function Screen({
         <KeyboardAwareScrollView
           // A new step starts at the top.
           key={step?.label}
-          bottomOffset={(footer ? footerHeight - keyboardOverlap : 0) + keyboardMargin}
+          bottomOffset={(hasPinnedFooter ? footerHeight - keyboardOverlap : 0) + keyboardMargin}
           keyboardShouldPersistTaps="handled"
           refreshControl={
             onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refreshContent} />
           }
           style={styles.body}
-          contentContainerStyle={[styles.content, !footer && { paddingBottom: bottomPadding }, contentStyle]}
+          contentContainerStyle={[
+            styles.content,
+            contentStyle,
+            !hasPinnedFooter && { paddingBottom: bottomPadding },
+          ]}
         >
           {children}
+          {footer && isFooterInBody ? <View style={styles.footerInBody}>{footer}</View> : null}
         </KeyboardAwareScrollView>
       ) : (
         <KeyboardAvoidingView behavior="padding" style={styles.body}>
@@ -88,7 +98,7 @@ export function Screen({
           </View>
         </KeyboardAvoidingView>
       )}
-      {footer ? (
+      {hasPinnedFooter ? (
         <KeyboardStickyView offset={{ opened: keyboardOverlap }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
@@ -107,6 +117,7 @@ const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   body: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  footerInBody: { gap: spacing.md, marginTop: 'auto' },
   footer: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

@@ -23,6 +23,7 @@ export function SearchField({ isLoading = false, ...props }: SearchFieldProps) {
       autoCorrect={false}
       enterKeyHint="search"
       maxLength={100}
+      maxFontSizeMultiplier={1.25}
       trailing={
         <>
           {isLoading ? <ActivityIndicator aria-label="Searching" color={colors.secondary} /> : null}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
+import { useScreenSize } from '@/hooks/useScreenSize';
 
 interface SectionHeaderProps {
   title: string;
@@ -10,8 +11,10 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, action }: SectionHeaderProps) {
+  const { hasLargeText } = useScreenSize();
+  const actionStyle = hasLargeText ? styles.wrapped : styles.withAction;
   return (
-    <View style={[styles.header, action && styles.withAction]}>
+    <View style={[styles.header, action && actionStyle]}>
       <Text role="heading" variant="overline" color={colors.secondary} style={styles.title}>
         {title}
       </Text>
@@ -24,5 +27,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: spacing.xs },
   // The action's touch target extends into the gaps above and below the header.
   withAction: { marginTop: -spacing.md, marginBottom: -spacing.md },
-  title: { flex: 1 },
+  wrapped: { flexWrap: 'wrap', rowGap: 0 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -31,7 +31,12 @@ export function SegmentedControl<Value extends string>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="strong" align="center" color={isSelected ? colors.white : colors.text}>
+              <Text
+                variant="strong"
+                align="center"
+                maxFontSizeMultiplier={1.5}
+                color={isSelected ? colors.white : colors.text}
+              >
                 {option.label}
               </Text>
             </View>
