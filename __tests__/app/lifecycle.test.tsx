@@ -68,6 +68,14 @@ describe('screen privacy', () => {
 
     expect(adapters.screenPrivacy.isEnabled).toBe(isEnabled);
   });
+
+  it('is released on unmount, so that a recreated Android activity can enable it again', async () => {
+    const { adapters } = await renderApp();
+
+    screen.unmount();
+
+    expect(adapters.screenPrivacy.isEnabled).toBe(false);
+  });
 });
 
 it('schedules the background task', async () => {

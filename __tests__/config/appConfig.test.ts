@@ -45,6 +45,14 @@ describe('the Android release', () => {
     ]);
   });
 
+  it('keeps a left-to-right layout', () => {
+    const setting = android.strings.resources.string.find(
+      ({ $ }) => $.name === 'ExpoLocalization_supportsRTL',
+    );
+
+    expect(setting._).toBe('false');
+  });
+
   it('allows no backup', () => {
     expect(application['android:allowBackup']).toBe('false');
   });

@@ -17,6 +17,10 @@ it.each([
   expect(getBusinessDate(instant, timeZone)).toBe(expected);
 });
 
+it('falls back to the phone’s time zone when the phone does not know the bank’s', () => {
+  expect(getBusinessDate(new Date(2027, 2, 1, 12), 'Europe/Unknown')).toBe('2027-03-01');
+});
+
 it('returns hour 0 just after midnight', () => {
   expect(getHour('2027-03-01T21:30:00Z', 'Africa/Nairobi')).toBe(0);
 });

@@ -5,6 +5,7 @@ import {
   formatReceiptNumber,
   getInitials,
   maskAccountNumber,
+  restorePlusSign,
 } from '@/lib/formatting';
 
 function normalizeSpaces(text) {
@@ -23,6 +24,7 @@ it('masks all but the last four digits of an account number', () => {
 it.each([
   ['0700000123', '0700 000 123'],
   ['+254700000123', '+254 700 000 123'],
+  ['0035799123456', '+35 799 123 456'],
   ['5550123', '5550 123'],
   ['254700000123', '+254 700 000 123'],
 ])('formats the phone number %s as %s', (phoneNumber, expected) => {
@@ -46,4 +48,13 @@ it.each([
   [0, '0 collections'],
 ])('formats a count of %i as "%s"', (count, expected) => {
   expect(formatCount(count, 'collection')).toBe(expected);
+});
+
+it.each([
+  ['0014155550123', '+14155550123'],
+  ['254700000123', '+254700000123'],
+  ['0700000123', '0700000123'],
+  ['14155550123', '14155550123'],
+])('dials the stored number %s as %s', (storedNumber, expected) => {
+  expect(restorePlusSign(storedNumber)).toBe(expected);
 });

@@ -5,16 +5,19 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import { formatAccountLabel, formatAccountNumber } from '@/lib/formatting';
 import type { TransferDraft } from '@/lib/transfers/transferService';
 
 function Party({ name, accountLabel }: { name: string; accountLabel: string }) {
+  const { hasLargeText } = useScreenSize();
+  const align = hasLargeText ? 'left' : 'right';
   return (
-    <View style={styles.party}>
-      <Text variant="strong" align="right">
+    <View style={hasLargeText ? styles.stackedParty : styles.party}>
+      <Text variant="strong" align={align}>
         {name}
       </Text>
-      <Text variant="small" color={colors.secondary} align="right">
+      <Text variant="small" color={colors.secondary} align={align}>
         {accountLabel}
       </Text>
     </View>
@@ -41,4 +44,5 @@ export function TransferSummary({ draft, hasAmount = false }: { draft: TransferD
 
 const styles = StyleSheet.create({
   party: { flex: 1 },
+  stackedParty: { width: '100%' },
 });

@@ -41,6 +41,7 @@ test('History filters', async ({ page, device, captureScreen }) => {
   await chooseOption('This month');
   await captureScreen('history-filters');
   await device.getButton(/^Agent, Any agent/).click();
+  await captureScreen('history-filters-agent');
   await chooseOption(AGENT.name);
   await device.getField('Lowest amount').fill('1000');
   await device.getButton('Show results').click();

@@ -21,6 +21,15 @@ async function renderIdentityStep(options?: RenderAppOptions) {
 }
 
 describe('the camera', () => {
+  it('opens without a permission request once it is allowed', async () => {
+    const { adapters } = await renderIdentityStep();
+
+    await pressButton(TAKE_FRONT);
+
+    expect(screen.getByLabelText('Take photo')).toBeOnTheScreen();
+    expect(adapters.camera.requestCount).toBe(0);
+  });
+
   it('uploads nothing until the preview is accepted', async () => {
     const { http } = await renderIdentityStep();
     await pressButton(TAKE_FRONT);

@@ -2,6 +2,7 @@ import {
   getDateOfBirthError,
   normaliseIdentifier,
   optionalEmailSchema,
+  extractDigits,
   phoneSchema,
 } from '@/lib/forms/fields';
 import { parseTermMonths } from '@/lib/forms/loanApplication';
@@ -26,7 +27,15 @@ describe('getDateOfBirthError', () => {
   });
 });
 
+it('extracts Arabic-Indic digits as ASCII', () => {
+  expect(extractDigits('٤٨٢ 913')).toBe('482913');
+});
+
 describe('phoneSchema', () => {
+  it('keeps the plus sign of a short international number as 00', () => {
+    expect(phoneSchema.parse('+1 415 555 0123')).toBe('0014155550123');
+  });
+
   it.each(['+254 700 000 123', '(254) 700-000.123', '٢٥٤٧٠٠٠٠٠١٢٣', '\u202A+254\u00A0700\u2011000123\u202C'])(
     'reduces %j to digits',
     (phone) => expect(phoneSchema.parse(phone)).toBe('254700000123'),

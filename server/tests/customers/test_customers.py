@@ -34,6 +34,12 @@ def test_phone_is_stored_as_digits(device):
     assert device.post("/customers", create_body()).json()["phone"] == "254700000123"
 
 
+def test_short_international_phone_is_stored_with_00_prefix(device):
+    response = device.post("/customers", create_body(phone="+1 415 555 0123"))
+
+    assert response.json()["phone"] == "0014155550123"
+
+
 @pytest.mark.parametrize("phone", ["123456", "1234567890123456", "0700 OOO 1234"])
 def test_invalid_phone_is_refused(device, phone):
     response = device.post("/customers", create_body(phone=phone))
