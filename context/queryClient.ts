@@ -1,12 +1,11 @@
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, hashKey, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import type { Unsubscribe } from '@/lib/adapters';
+import type { Topic } from '@/lib/live/topics';
 import type { Services } from '@/lib/services';
 
-/** The customer cache is a large download, so a posted collection does not invalidate it. */
 export const CUSTOMER_CACHE_QUERY_KEY = ['customers', 'cache'] as const;
-const TOPICS_CHANGED_BY_COLLECTION: unknown[] = ['transactions', 'customers', 'cash'];
 
 /** With `networkMode: 'always'` an offline query fails at once instead of pausing behind a spinner. */
 export function createQueryClient(): QueryClient {
@@ -19,17 +18,22 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-function invalidateAfterCollection(queryClient: QueryClient): void {
-  const customerCacheQuery = queryClient.getQueryCache().find({ queryKey: CUSTOMER_CACHE_QUERY_KEY });
-  void queryClient.invalidateQueries({
-    predicate: (query) =>
-      TOPICS_CHANGED_BY_COLLECTION.includes(query.queryKey[0]) && query !== customerCacheQuery,
+/** Invalidates every query of `topics` except the customer cache, which is a large download. */
+export function invalidateTopics(queryClient: QueryClient, topics: readonly Topic[]): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey, queryHash }) =>
+      topics.some((topic) => topic === queryKey[0]) && queryHash !== hashKey(CUSTOMER_CACHE_QUERY_KEY),
   });
+}
+
+/** The live connection reports `transactions` and `cash` itself, which would fetch them twice. */
+function invalidateAfterCollection(queryClient: QueryClient, isLive: boolean): void {
+  void invalidateTopics(queryClient, isLive ? ['customers'] : ['customers', 'transactions', 'cash']);
 }
 
 /** Refetches on reconnect, on foreground and after a collection is stored; clears the cache at sign-out. */
 export function connectQueryClient(queryClient: QueryClient, services: Services): Unsubscribe {
-  const { isOnline, session, collections } = services;
+  const { isLive, isOnline, session, collections } = services;
   onlineManager.setOnline(isOnline.getState());
 
   const appStateSubscription = AppState.addEventListener('change', (state) =>
@@ -42,7 +46,7 @@ export function connectQueryClient(queryClient: QueryClient, services: Services)
       if (session.getSessionId() === null) queryClient.clear();
     }),
     collections.storedTransactions.subscribe(() => {
-      if (session.getSessionId() !== null) invalidateAfterCollection(queryClient);
+      if (session.getSessionId() !== null) invalidateAfterCollection(queryClient, isLive.getState());
     }),
   ];
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());

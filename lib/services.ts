@@ -16,6 +16,7 @@ import { createSessionService } from '@/lib/session/sessionService';
 import { createSessionStorage } from '@/lib/session/sessionStorage';
 import { createSessionValue } from '@/lib/session/sessionValue';
 import { createEncryptedStorage } from '@/lib/storage/encryptedStorage';
+import { createStore } from '@/lib/store';
 import { createTotalsService } from '@/lib/totals/totalsService';
 import { createTransferService } from '@/lib/transfers/transferService';
 
@@ -127,6 +128,8 @@ export function createServices(options: { apiUrl: string; adapters: ServiceAdapt
     api,
     clock: { getServerTimeMs: session.getServerTimeMs },
     isOnline: connectivity.isOnline,
+    /** Whether the live connection is subscribed, so that the server reports each change. */
+    isLive: createStore(false),
     session,
     branding,
     pin,

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createTransaction } from '@/__tests__/support/factories';
+import { createCollectionInput, createTransaction } from '@/__tests__/support/factories';
 import { createPage, listRowNames } from '@/__tests__/support/history';
 import { respondWithError } from '@/__tests__/support/httpStub';
 import { advanceApp, renderApp } from '@/__tests__/support/renderApp';
@@ -53,6 +53,27 @@ it('catches up after a reconnect, without downloading the customer cache', async
 
   expect(listRowNames()).toHaveLength(1);
   expect(app.http.getRequests('GET /customers/cache')).toEqual([]);
+});
+
+it('refetches once after a collection that the server also reports', async () => {
+  const app = await renderSubscribedHistory();
+  app.http.requests = [];
+
+  await act(() => app.services.collections.submit(createCollectionInput()));
+  await receiveTopics(app, ['transactions', 'cash']);
+
+  expect(app.http.getRequests('GET /transactions')).toHaveLength(1);
+});
+
+it('refetches after a collection while the socket is closed', async () => {
+  const app = await renderSubscribedHistory();
+  act(() => getSocket(app).emitClose());
+  app.http.requests = [];
+
+  await act(() => app.services.collections.submit(createCollectionInput()));
+  await advanceApp();
+
+  expect(app.http.getRequests('GET /transactions')).toHaveLength(1);
 });
 
 it('does not count messages as activity', async () => {

@@ -9,7 +9,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ResultHeader } from '@/components/ui/ResultHeader';
 import { Screen } from '@/components/ui/Screen';
 import { useAdapters } from '@/context/AdaptersContext';
-import { useTransaction } from '@/hooks/queue/useTransaction';
+import { useLocalTransactions } from '@/hooks/queue/useLocalTransactions';
 import { useShareReceipt } from '@/hooks/receipts/useShareReceipt';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Transaction } from '@/lib/api/types';
@@ -46,7 +46,7 @@ function describeResult(transaction: Transaction, isOnline: boolean): ComponentP
 
 /** Follows `submitted`, so that a provisional receipt turns final by itself. */
 export function ReceiptStep({ submitted, onDone }: { submitted: Transaction; onDone(): void }) {
-  const transaction = useTransaction(submitted.id).transaction ?? submitted;
+  const transaction = useLocalTransactions().find(({ id }) => id === submitted.id) ?? submitted;
   const isOnline = useIsOnline();
   const { receiptRef, ...share } = useShareReceipt();
   const { haptics } = useAdapters();

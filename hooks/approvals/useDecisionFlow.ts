@@ -12,7 +12,13 @@ import {
   postDecision,
 } from '@/lib/api/approvals';
 
-const TOPICS_CHANGED_BY_DECISION: unknown[] = ['approvals', 'submissions', 'merchants'];
+const TOPICS_CHANGED_BY_DECISION: unknown[] = [
+  'approvals',
+  'submissions',
+  'merchants',
+  'cash',
+  'transactions',
+];
 
 function usePostDecision(id: string) {
   const api = useApi();
@@ -25,7 +31,7 @@ function usePostDecision(id: string) {
       queryClient.setQueryData<Approval>(['approvals', 'detail', id], { submission, blockers: [] });
       // Only for a new account, because this also downloads the customer cache.
       if (submission.kind === 'account_opening' && submission.accountNumber) {
-        void queryClient.invalidateQueries({ queryKey: ['customers', 'cash', 'transactions'] });
+        void queryClient.invalidateQueries({ queryKey: ['customers'] });
       }
     },
     // After a failure too: another supervisor may have decided, or only the response was lost.

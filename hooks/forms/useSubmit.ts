@@ -1,8 +1,8 @@
-import { hashKey, type Query, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useAdapters } from '@/context/AdaptersContext';
-import { CUSTOMER_CACHE_QUERY_KEY } from '@/context/queryClient';
+import { invalidateTopics } from '@/context/queryClient';
 import { useApi } from '@/context/ServicesContext';
 import { isConnectionError } from '@/lib/api/errors';
 import { type SubmitOutcome, submitOnce } from '@/lib/forms/submitOnce';
@@ -17,12 +17,7 @@ export interface Submission {
   hasUnansweredAttempt: boolean;
 }
 
-const CHANGED_TOPICS: unknown[] = ['submissions', 'approvals', 'customers', 'merchants'];
-
-/** A submission creates no account, so the offline customer cache, a large download, stays valid. */
-function isChangedBySubmission({ queryKey }: Query): boolean {
-  return CHANGED_TOPICS.includes(queryKey[0]) && hashKey(queryKey) !== hashKey(CUSTOMER_CACHE_QUERY_KEY);
-}
+const CHANGED_TOPICS = ['submissions', 'approvals', 'customers', 'merchants'] as const;
 
 /** Sends a form under one id. `showFieldErrors` returns whether it found a field for the error. */
 export function useSubmit<Output>(
@@ -49,7 +44,7 @@ export function useSubmit<Output>(
     // A refusal also shows that cached data, such as a duplicate check, is out of date.
     onSettled(_outcome, submitError) {
       if (isConnectionError(submitError)) return;
-      void queryClient.invalidateQueries({ predicate: isChangedBySubmission });
+      void invalidateTopics(queryClient, CHANGED_TOPICS);
     },
   });
 

@@ -19,7 +19,7 @@ async function refreshTopic(queryClient: QueryClient, topic: Topic): Promise<voi
 /** Refetches the queries that the server reports as stale, for as long as the caller is mounted. */
 export function useLiveUpdates(): void {
   const adapters = useAdapters();
-  const { api, apiUrl, isOnline } = useServices();
+  const { api, apiUrl, isLive, isOnline } = useServices();
   const queryClient = useQueryClient();
 
   useEffect(() => {
@@ -29,7 +29,11 @@ export function useLiveUpdates(): void {
       isOnline,
       createWebSocket: (url) => adapters.createWebSocket(url),
       getAccessToken: api.getAccessToken,
-      onSubscribed: () => refresher.markStale(CATCH_UP_TOPICS),
+      onSubscribed() {
+        isLive.setState(true);
+        refresher.markStale(CATCH_UP_TOPICS);
+      },
+      onDisconnected: () => isLive.setState(false),
       onTopics: refresher.markStale,
       // The profile request's 401 signs the agent out; a token that had only expired does not.
       onUnauthorised: () => refresher.markStale(['profile']),
@@ -38,5 +42,5 @@ export function useLiveUpdates(): void {
       closeConnection();
       refresher.stop();
     };
-  }, [adapters, api, apiUrl, isOnline, queryClient]);
+  }, [adapters, api, apiUrl, isLive, isOnline, queryClient]);
 }

@@ -15,6 +15,7 @@ export interface LiveConnectionOptions extends Pick<Adapters, 'createWebSocket'>
   getAccessToken(): Promise<string>;
   /** The server confirmed a new subscription. Changes from before this moment were not reported. */
   onSubscribed(): void;
+  onDisconnected(): void;
   onTopics(topics: Topic[]): void;
   /** The server refused the token, or the session ended. The connection keeps retrying. */
   onUnauthorised(): void;
@@ -44,6 +45,7 @@ export function openLiveConnection(options: LiveConnectionOptions): Unsubscribe 
     currentSocket.onopen = currentSocket.onmessage = currentSocket.onclose = null;
     currentSocket.close();
     currentSocket = null;
+    options.onDisconnected();
   }
 
   function scheduleReconnect(): void {

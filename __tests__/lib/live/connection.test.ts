@@ -13,7 +13,12 @@ const HEARTBEAT = '{"topics":[]}';
 function openConnection(overrides: Partial<LiveConnectionOptions> = {}) {
   const sockets: FakeWebSocket[] = [];
   const isOnline = createStore(true);
-  const listeners = { onSubscribed: jest.fn(), onTopics: jest.fn(), onUnauthorised: jest.fn() };
+  const listeners = {
+    onSubscribed: jest.fn(),
+    onDisconnected: jest.fn(),
+    onTopics: jest.fn(),
+    onUnauthorised: jest.fn(),
+  };
   const close = openLiveConnection({
     apiUrl: 'https://api.bank.test',
     isOnline,

@@ -11,7 +11,9 @@ import { BankLogo } from '@/components/ui/BankLogo';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useBranding } from '@/context/BrandingContext';
+import { invalidateTopics } from '@/context/queryClient';
 import { useAgent } from '@/context/SessionContext';
+import { TOPICS } from '@/lib/live/topics';
 
 export default function HomeScreen() {
   const navigation = useNavigation();
@@ -31,7 +33,7 @@ export default function HomeScreen() {
         />
       }
       headerRight={<BankLogo />}
-      onRefresh={() => queryClient.invalidateQueries()}
+      onRefresh={() => invalidateTopics(queryClient, TOPICS)}
     >
       <TodayCard />
       <HomeBanners />
