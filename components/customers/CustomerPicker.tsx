@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { CustomerResults } from '@/components/customers/CustomerResults';
@@ -10,6 +10,9 @@ import { useCustomerSearch } from '@/hooks/customers/useCustomerSearch';
 import { useBrandColors } from '@/hooks/useBrandColors';
 import type { CustomerSummary } from '@/lib/api/types';
 
+/** About as many as fit above the keyboard. Rendering rows is most of the cost of a keystroke. */
+const MATCH_ROW_COUNT = 6;
+
 export interface CustomerPickerProps {
   onSelect(customer: CustomerSummary): void;
   /** Adds the "New customer" row. */
@@ -20,14 +23,18 @@ export interface CustomerPickerProps {
 /** A search field above the recent or matching customers, for the body of a scrolling screen or sheet. */
 export function CustomerPicker({ onSelect, onNewCustomer, autoFocus }: CustomerPickerProps) {
   const [query, setQuery] = useState('');
+  const [expandedQuery, setExpandedQuery] = useState<string | null>(null);
   const search = useCustomerSearch(query);
   const brandColors = useBrandColors();
   const hasQuery = query.trim() !== '';
 
-  function selectCustomer(customer: CustomerSummary): void {
-    Keyboard.dismiss();
-    onSelect(customer);
-  }
+  const selectCustomer = useCallback(
+    (customer: CustomerSummary) => {
+      Keyboard.dismiss();
+      onSelect(customer);
+    },
+    [onSelect],
+  );
 
   const newCustomerRow = onNewCustomer ? (
     <ListGroup>
@@ -50,7 +57,13 @@ export function CustomerPicker({ onSelect, onNewCustomer, autoFocus }: CustomerP
         autoFocus={autoFocus}
       />
       {hasQuery ? null : newCustomerRow}
-      <CustomerResults search={search} hasQuery={hasQuery} onSelect={selectCustomer} />
+      <CustomerResults
+        search={search}
+        hasQuery={hasQuery}
+        maxRowCount={hasQuery && query !== expandedQuery ? MATCH_ROW_COUNT : Infinity}
+        onSelect={selectCustomer}
+        onShowAll={() => setExpandedQuery(query)}
+      />
       {hasQuery ? newCustomerRow : null}
     </>
   );

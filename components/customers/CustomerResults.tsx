@@ -1,5 +1,8 @@
+import { memo } from 'react';
+
 import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -80,12 +83,38 @@ function SavedMatchesNotice({ search }: Pick<SearchProps, 'search'>) {
   );
 }
 
+interface CustomerRowProps {
+  customer: CustomerSummary;
+  onSelect(customer: CustomerSummary): void;
+}
+
+/** Memoised, because most rows stay the same from one keystroke to the next. */
+const CustomerRow = memo(function CustomerRow({ customer, onSelect }: CustomerRowProps) {
+  const { isNarrow } = useScreenSize();
+  return (
+    <ListRow
+      title={customer.fullName}
+      subtitle={describeCustomer(customer)}
+      leading={<Avatar name={customer.fullName} />}
+      hasChevron={!isNarrow}
+      onPress={() => onSelect(customer)}
+    />
+  );
+});
+
+interface CustomerResultsProps extends SearchProps, Pick<CustomerRowProps, 'onSelect'> {
+  /** The other customers are behind a button that calls `onShowAll`. */
+  maxRowCount: number;
+  onShowAll(): void;
+}
+
 export function CustomerResults({
   search,
   hasQuery,
+  maxRowCount,
   onSelect,
-}: SearchProps & { onSelect(customer: CustomerSummary): void }) {
-  const { isNarrow } = useScreenSize();
+  onShowAll,
+}: CustomerResultsProps) {
   const { customers } = search;
   if (customers.length === 0) return <NoResults search={search} hasQuery={hasQuery} />;
 
@@ -93,17 +122,13 @@ export function CustomerResults({
     <>
       <SectionHeader title={hasQuery ? formatCount(customers.length, 'match', 'matches') : 'Recent'} />
       <ListGroup>
-        {customers.map((customer) => (
-          <ListRow
-            key={customer.id}
-            title={customer.fullName}
-            subtitle={describeCustomer(customer)}
-            leading={<Avatar name={customer.fullName} />}
-            hasChevron={!isNarrow}
-            onPress={() => onSelect(customer)}
-          />
+        {customers.slice(0, maxRowCount).map((customer) => (
+          <CustomerRow key={customer.id} customer={customer} onSelect={onSelect} />
         ))}
       </ListGroup>
+      {customers.length > maxRowCount ? (
+        <Button variant="link" label={`Show ${customers.length - maxRowCount} more`} onPress={onShowAll} />
+      ) : null}
       {hasQuery ? <SavedMatchesNotice search={search} /> : null}
     </>
   );

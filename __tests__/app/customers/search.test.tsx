@@ -9,6 +9,7 @@ import { advanceApp, renderApp, type RenderAppOptions } from '@/__tests__/suppor
 
 const SEARCH_DEBOUNCE_MS = 300;
 const UNAVAILABLE = respondWithError(503, 'service_unavailable');
+const NAMESAKES = Array.from({ length: 9 }, () => createCustomer({ fullName: 'Mary Atieno' }));
 
 function openCustomers(options: RenderAppOptions = {}) {
   const customers = [CUSTOMER, createCustomer({ fullName: "Zoë N'Diaye-Okoro" })];
@@ -44,6 +45,23 @@ describe('Customers', () => {
 
     expect(screen.getByText('1 match')).toBeOnTheScreen();
     expect(screen.getByText(fullName)).toBeOnTheScreen();
+  });
+
+  it('shows the first six matches', async () => {
+    await openCustomers({ customers: NAMESAKES, isOnline: false });
+
+    await searchFor('mary');
+
+    expect(screen.getAllByText('Mary Atieno')).toHaveLength(6);
+  });
+
+  it('shows the other matches on request', async () => {
+    await openCustomers({ customers: NAMESAKES, isOnline: false });
+    await searchFor('mary');
+
+    await pressButton('Show 3 more');
+
+    expect(screen.getAllByText('Mary Atieno')).toHaveLength(9);
   });
 
   it('marks a match from another branch', async () => {
