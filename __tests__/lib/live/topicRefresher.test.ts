@@ -1,7 +1,5 @@
 import { createTopicRefresher, MIN_REFRESH_INTERVAL_MS } from '@/lib/live/topicRefresher';
 
-beforeEach(() => void jest.useFakeTimers());
-
 it('merges a burst into one immediate and one trailing refresh', async () => {
   const refreshTopic = jest.fn().mockResolvedValue(undefined);
   const { markStale } = createTopicRefresher(refreshTopic);
