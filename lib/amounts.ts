@@ -1,4 +1,5 @@
 /** Amounts are integers in minor units. They convert to and from text by digits, never by division. */
+import { replaceArabicDigits } from '@/lib/text';
 
 /** Keeps every amount, and any realistic sum of amounts, a safe integer. */
 const MAX_DIGIT_COUNT = 14;
@@ -8,7 +9,7 @@ export interface AmountFormat {
   decimalSeparator: string;
   groupSeparator: string;
   /** Replaces the locale's own digits, such as Arabic-Indic ones, with ASCII digits. */
-  normalizeDigits(text: string): string;
+  normaliseDigits(text: string): string;
   groupDigits(wholeDigits: string): string;
 }
 
@@ -22,17 +23,17 @@ export type AmountParseResult =
 export function createAmountFormat(locale: string, minorUnits: number): AmountFormat {
   const numberFormat = new Intl.NumberFormat(locale);
   const localeDigits = Array.from({ length: 10 }, (_, digit) => numberFormat.format(digit));
-  const normalizeDigits = (text: string) =>
+  const normaliseDigits = (text: string) =>
     localeDigits.reduce((result, localeDigit, digit) => result.split(localeDigit).join(String(digit)), text);
   const findSeparator = (sample: number) =>
-    /\d(\D+)\d/.exec(normalizeDigits(numberFormat.format(sample)))?.[1];
+    /\d(\D+)\d/.exec(normaliseDigits(numberFormat.format(sample)))?.[1];
 
   return {
     minorUnits,
     decimalSeparator: findSeparator(1.5) ?? '.',
     groupSeparator: findSeparator(1_000_000) ?? ' ',
-    normalizeDigits,
-    groupDigits: (wholeDigits) => normalizeDigits(numberFormat.format(Number(wholeDigits))),
+    normaliseDigits,
+    groupDigits: (wholeDigits) => normaliseDigits(numberFormat.format(Number(wholeDigits))),
   };
 }
 
@@ -71,7 +72,7 @@ function removeGrouping(wholeText: string, hasFraction: boolean, format: AmountF
 }
 
 export function parseAmount(input: string, format: AmountFormat): AmountParseResult {
-  const text = format.normalizeDigits(input).trim();
+  const text = replaceArabicDigits(format.normaliseDigits(input)).trim();
   if (text === '' || text === format.decimalSeparator) return { isValid: false, cause: 'empty' };
 
   const isSeparator = (character: string) =>

@@ -13,6 +13,7 @@ import type { OpeningValues } from '@/lib/forms/accountOpening';
 import { normaliseIdentifier } from '@/lib/forms/fields';
 import { getUploadBlockedReason } from '@/lib/photos/blockedReasons';
 import { ID_TYPE_LABELS } from '@/lib/submissions/labels';
+import { normaliseInput } from '@/lib/text';
 
 function PersonalDetails({ values }: { values: OpeningValues }) {
   const { formatCalendarDate } = useFormatters();
@@ -20,7 +21,7 @@ function PersonalDetails({ values }: { values: OpeningValues }) {
   return (
     <ListGroup>
       <DetailRow label="Name" value={values.fullName.trim()} />
-      <DetailRow label="Phone" value={formatPhoneNumber(values.phone)} />
+      <DetailRow label="Phone" value={formatPhoneNumber(normaliseInput(values.phone))} />
       <DetailRow label="Date of birth" value={formatCalendarDate(values.dateOfBirth)} />
       <DetailRow label="Address" value={values.address.trim()} />
       {email ? <DetailRow label="E-mail" value={email} /> : null}

@@ -3,8 +3,8 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Field, fieldStyles } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
-import { extractDigits } from '@/lib/forms/fields';
 import { CODE_LENGTH } from '@/lib/session/forms';
+import { extractDigits } from '@/lib/text';
 
 interface CodeFieldProps {
   value: string;

@@ -4,7 +4,7 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 import { Field } from '@/components/ui/Field';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { spacing } from '@/constants/theme';
-import { extractDigits } from '@/lib/forms/fields';
+import { extractDigits } from '@/lib/text';
 
 interface DateFieldProps {
   label: string;

@@ -12,6 +12,7 @@ import type { CustomerSummary } from '@/lib/api/types';
 import { deduplicateById } from '@/lib/arrays';
 import { listRecentCustomers } from '@/lib/customers/recentCustomers';
 import { searchIndex } from '@/lib/customers/search';
+import { normaliseInput } from '@/lib/text';
 
 const DEBOUNCE_MS = 300;
 const MIN_SERVER_QUERY_LENGTH = 2;
@@ -73,8 +74,8 @@ function useMatchingCustomers(query: string): CustomerSearch {
 
 /** Shows the cache's matches at once and merges the server's in. An empty query lists recent customers. */
 export function useCustomerSearch(query: string): CustomerSearch {
-  const trimmedQuery = query.trim();
-  const recent = useRecentCustomers(trimmedQuery === '');
-  const matching = useMatchingCustomers(trimmedQuery);
-  return trimmedQuery === '' ? recent : matching;
+  const normalisedQuery = normaliseInput(query).trim();
+  const recent = useRecentCustomers(normalisedQuery === '');
+  const matching = useMatchingCustomers(normalisedQuery);
+  return normalisedQuery === '' ? recent : matching;
 }

@@ -1,4 +1,5 @@
 import type { CustomerSummary } from '@/lib/api/types';
+import { removeDiacritics } from '@/lib/text';
 
 const MIN_NUMBER_LENGTH = 3;
 const MIN_PHONE_LENGTH = 7;
@@ -39,11 +40,10 @@ interface SearchEntry {
 export type SearchIndex = readonly SearchEntry[];
 
 function foldText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
-    .replace(/[^ -~]/g, (letter) => ASCII_EQUIVALENTS[letter] ?? letter);
+  return removeDiacritics(text.toLowerCase()).replace(
+    /[^ -~]/g,
+    (letter) => ASCII_EQUIVALENTS[letter] ?? letter,
+  );
 }
 
 const splitWords = (text: string): string[] => text.split(/[^\p{L}\p{N}]+/u).filter(Boolean);

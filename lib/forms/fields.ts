@@ -2,15 +2,12 @@
 import * as z from 'zod/mini';
 
 import { isValidCalendarDate, subtractCalendarYears } from '@/lib/dates';
+import { extractDigits, normaliseInput, removeDiacritics } from '@/lib/text';
 
 const MIN_AGE_YEARS = 18;
 const MAX_AGE_YEARS = 120;
 const MIN_IMPLIED_INTERNATIONAL_LENGTH = 12;
 
-const DASHES = /[\u2010-\u2015\u2212]/g;
-// Phones wrap a number copied from Contacts in invisible text-direction marks.
-const FORMAT_CHARACTERS = /\p{Cf}/gu;
-const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
 const PHONE_CHARACTERS = /^[\d+()./\s-]*$/;
 const EMAIL = /^[^\s@,]+@([^\s@,.]+\.)+[^\s@,.]{2,}$/;
 const IDENTIFIER = /^[A-Z0-9/.]{4,34}$/;
@@ -23,23 +20,9 @@ export const FIELD_MESSAGES = {
   too_old: 'Check the year of birth.',
 };
 
-function foldToAscii(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
-    .replace(FORMAT_CHARACTERS, '')
-    .replace(DASHES, '-')
-    .replace(ARABIC_INDIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
-}
-
-/** Returns the digits of `text` in ASCII. An iPhone's Arabic number pad types Arabic-Indic ones. */
-export function extractDigits(text: string): string {
-  return foldToAscii(text).replace(/\D/g, '');
-}
-
 /** Returns an ID or registration number in upper case, without spaces or hyphens. */
 export function normaliseIdentifier(identifier: string): string {
-  return foldToAscii(identifier).replace(/[\s-]/g, '').toUpperCase();
+  return removeDiacritics(normaliseInput(identifier)).replace(/[\s-]/g, '').toUpperCase();
 }
 
 export function isValidIdentifier(identifier: string): boolean {
@@ -93,6 +76,14 @@ export function createDateOfBirthSchema(getToday: () => string) {
   });
 }
 
+/** An amount in minor units that is null until the agent enters it, and must be above zero. */
+export function createAmountSchema(emptyMessage: string) {
+  return z.pipe(
+    z.nullable(z.number()),
+    z.number(emptyMessage).check(z.positive('Enter an amount above zero.')),
+  );
+}
+
 /** A value that is null until the agent chooses it, and is required. */
 export function createChoiceSchema<Value extends NonNullable<unknown>>(emptyMessage: string) {
   return z.pipe(
@@ -102,7 +93,7 @@ export function createChoiceSchema<Value extends NonNullable<unknown>>(emptyMess
 }
 
 export const phoneSchema = z.string().check(
-  z.overwrite((phone) => foldToAscii(phone).trim()),
+  z.overwrite((phone) => normaliseInput(phone).trim()),
   z.refine(isValidPhone, FIELD_MESSAGES.invalid_phone),
   z.overwrite(normalisePhone),
 );
@@ -115,3 +106,5 @@ export const optionalEmailSchema = z.string().check(
 
 /** The id of an entry in the form's upload queue. */
 export const photoIdSchema = z.string().check(z.minLength(1, 'Take this photo.'));
+
+export { extractDigits };

@@ -2,9 +2,10 @@ import * as z from 'zod/mini';
 
 import type { MerchantSummary } from '@/lib/api/applications';
 import type { Schemas } from '@/lib/api/types';
-import { createChoiceSchema, createTextSchema } from '@/lib/forms/fields';
+import { createAmountSchema, createChoiceSchema, createTextSchema } from '@/lib/forms/fields';
 import type { LoanPrefill } from '@/lib/forms/prefill';
 import type { FormDefinition } from '@/lib/forms/types';
+import { normaliseInput } from '@/lib/text';
 
 export const MIN_TERM_MONTHS = 3;
 export const MAX_TERM_MONTHS = 60;
@@ -17,7 +18,8 @@ export function getMaxLoanMinor(monthlyRevenueMinor: number): number {
 
 /** Returns null unless `text` is a whole number of months within the allowed range. */
 export function parseTermMonths(text: string): number | null {
-  const termMonths = /^\s*\d+\s*$/.test(text) ? Number(text) : 0;
+  const digits = normaliseInput(text).trim();
+  const termMonths = /^\d+$/.test(digits) ? Number(digits) : 0;
   return termMonths >= MIN_TERM_MONTHS && termMonths <= MAX_TERM_MONTHS ? termMonths : null;
 }
 
@@ -30,13 +32,6 @@ export function isWithinRevenueLimit(values: {
 }
 
 const TERM_MESSAGE = `Enter ${MIN_TERM_MONTHS} to ${MAX_TERM_MONTHS} months.`;
-
-function createAmountSchema(emptyMessage: string) {
-  return z.pipe(
-    z.nullable(z.number()),
-    z.number(emptyMessage).check(z.positive('Enter an amount above zero.')),
-  );
-}
 
 export const loanSchema = z
   .object({

@@ -1,14 +1,16 @@
 import * as z from 'zod/mini';
 
 import type { ErrorCode } from '@/lib/api/types';
+import { createAmountSchema } from '@/lib/forms/fields';
 import { MAX_REFERENCE_LENGTH } from '@/lib/payments/reference';
+import { normaliseInput } from '@/lib/text';
 
 const ACCOUNT_NUMBER_LENGTH = 10;
 const ACCOUNT_NUMBER_PATTERN = new RegExp(`^\\d{${ACCOUNT_NUMBER_LENGTH}}$`);
 
 /** Drops the separators and invisible characters of a typed or pasted number. */
 function normaliseAccountNumber(text: string): string {
-  return text.normalize('NFKC').replace(/[\s.\-\u200B-\u2015\u202A-\u202E]/g, '');
+  return normaliseInput(text).replace(/[\s.-]/g, '');
 }
 
 /** Returns null until `text` holds a complete account number. */
@@ -17,8 +19,6 @@ export function parseAccountNumber(text: string): string | null {
   return ACCOUNT_NUMBER_PATTERN.test(accountNumber) ? accountNumber : null;
 }
 
-const AMOUNT_MESSAGE = 'Enter the amount to send.';
-
 export const transferSchema = z.object({
   toAccount: z
     .string()
@@ -26,7 +26,7 @@ export const transferSchema = z.object({
       z.overwrite(normaliseAccountNumber),
       z.regex(ACCOUNT_NUMBER_PATTERN, `Enter the ${ACCOUNT_NUMBER_LENGTH} digits of the account number.`),
     ),
-  amountMinor: z.pipe(z.nullable(z.number()), z.number(AMOUNT_MESSAGE).check(z.positive(AMOUNT_MESSAGE))),
+  amountMinor: createAmountSchema('Enter the amount to send.'),
   reference: z.string().check(z.trim(), z.maxLength(MAX_REFERENCE_LENGTH)),
 });
 

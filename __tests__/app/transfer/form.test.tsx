@@ -58,7 +58,7 @@ describe('the transfer form', () => {
     ['To account number', '1000', 'Enter the 10 digits of the account number.'],
     ['To account number', ACCOUNT.accountNumber, 'Choose a different account to pay into.'],
     ['Amount', '', 'Enter the amount to send.'],
-    ['Amount', '0', 'Enter the amount to send.'],
+    ['Amount', '0', 'Enter an amount above zero.'],
   ])('explains %s "%s"', async (label, text, message) => {
     await fillTransfer({ stubs: { 'POST /transfers/check': respondWithError(422, 'same_account') } });
     await typeText(label, text);
