@@ -2,15 +2,18 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { AmountDisplay } from '@/components/ui/AmountDisplay';
+import { CurrencyNeeded } from '@/components/ui/CurrencyNeeded';
 import { Keypad } from '@/components/ui/Keypad';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { colors, spacing } from '@/constants/theme';
+import { useBranding } from '@/context/BrandingContext';
 import { type AmountInput, useAmountInput } from '@/hooks/useAmountInput';
 import { useAnnouncement, useLiveRegion } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useScreenSize } from '@/hooks/useScreenSize';
 import { appendAmountKey, formatAmountEntry } from '@/lib/amounts';
+import { DEFAULT_BRANDING } from '@/lib/branding';
 
 interface AmountFieldProps {
   label: string;
@@ -75,6 +78,7 @@ function KeypadAmountField({
 
 export function AmountField(props: AmountFieldProps) {
   const { amountFormat, currency } = useFormatters();
+  const isCurrencyKnown = useBranding() !== DEFAULT_BRANDING;
   const input = useAmountInput(props.value, props.onChange, props.onValidityChange);
 
   // iOS's decimal pad has one separator key. It follows the phone's region, which can differ from its locale.
@@ -83,6 +87,7 @@ export function AmountField(props: AmountFieldProps) {
     input.changeText(isSeparatorKey ? input.text + amountFormat.decimalSeparator : text);
   }
 
+  if (!isCurrencyKnown) return <CurrencyNeeded />;
   if (props.variant === 'keypad') return <KeypadAmountField {...props} input={input} />;
   return (
     <TextField

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { createBranding } from '@/__tests__/support/factories';
+import { failWithNetworkError } from '@/__tests__/support/httpStub';
 import { pressButton, pressKeys } from '@/__tests__/support/interactions';
 import { renderComponent } from '@/__tests__/support/renderComponent';
 import { AmountField } from '@/components/ui/AmountField';
@@ -70,6 +71,19 @@ describe('AmountField', () => {
     expect(onChange).toHaveBeenLastCalledWith(1500);
   });
 
+  it('takes no amount until the bank’s currency has loaded', async () => {
+    await renderField(AmountField, { label: 'Amount' }, { stubs: { 'GET /branding': failWithNetworkError } });
+    expect(screen.queryByLabelText('Amount')).not.toBeOnTheScreen();
+  });
+
+  it('loads the bank’s currency on Retry', async () => {
+    const stubs = { 'GET /branding': jest.fn(failWithNetworkError) };
+    await renderField(AmountField, { label: 'Amount' }, { stubs });
+    stubs['GET /branding'].mockImplementation(() => createBranding());
+    await pressButton('Retry');
+    expect(screen.getByLabelText('Amount')).toBeOnTheScreen();
+  });
+
   it('has no decimal key for a currency without decimals', async () => {
     const stubs = { 'GET /branding': createBranding({ currency: 'UGX', minorUnits: 0 }) };
     await renderField(AmountField, { label: 'Amount', variant: 'keypad' }, { stubs });
@@ -84,6 +98,12 @@ describe('DateField', () => {
     fireEvent.changeText(screen.getByLabelText('Born, month'), '7');
     fireEvent.changeText(screen.getByLabelText('Born, year'), '1990');
     expect(onChange).toHaveBeenLastCalledWith('1990-07-03');
+  });
+
+  it('accepts digits from an Arabic keyboard', async () => {
+    await renderField(DateField, { label: 'Born', initialValue: '' });
+    fireEvent.changeText(screen.getByLabelText('Born, day'), '١٧');
+    expect(screen.getByLabelText('Born, day')).toHaveDisplayValue('17');
   });
 
   it('leaves a one-digit day as typed', async () => {
