@@ -59,6 +59,25 @@ test('acceptance check 10: a denied location blocks onboarding and offers Settin
   expect((await device.getSystemCalls()).openSettingsCount).toBe(1);
 });
 
+test('a double tap on Continue stops at Review', async ({ page, device }) => {
+  await page.clock.install();
+  await fillAccountOpening(device);
+  await device.getButton(/^Submit$/).click({ trial: true });
+  await device.getButton('Edit photo and account').click();
+  const reviewButton = device.getButton('Back to review');
+  await reviewButton.click({ trial: true });
+
+  await page.clock.pauseAt(Date.now() + 10_000);
+  await reviewButton.click();
+  await expect(device.getText('Step 4 of 4 · Review')).toBeVisible();
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.resume();
+
+  await device.getButton('Edit identity').click();
+  await expect(device.getText('Step 2 of 4 · Identity')).toBeVisible();
+});
+
 test('a retry after a lost response makes one opening', async ({ device, server, signInToApi }) => {
   await fillAccountOpening(device);
   await server.setFaults({

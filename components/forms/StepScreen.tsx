@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { RepeatTapGuard } from '@/components/payment/RepeatTapGuard';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
@@ -66,23 +67,31 @@ export function StepScreen({
 }: StepScreenProps) {
   const { title, stepIndex, stepLabels, rejectionReason, submission } = stepper;
   return (
-    <Screen
-      title={title}
-      onBack={stepper.goBack}
-      step={{ stepNumber: stepIndex + 1, stepCount: stepLabels.length, label: stepLabels[stepIndex] ?? '' }}
-      contentStyle={footer ? styles.contentAboveFooter : null}
-      footer={footer}
-    >
-      <OfflineBanner message="What you enter is kept while you stay on this form." />
-      {rejectionReason ? (
-        <Banner tone="warning" icon="return-down-back" title="Rejected because:" message={rejectionReason} />
-      ) : null}
-      {children}
-      <DiscardSheet
-        {...stepper.discardSheet}
-        message={submission.hasUnansweredAttempt ? UNANSWERED_DISCARD_MESSAGE : undefined}
-      />
-    </Screen>
+    <>
+      <Screen
+        title={title}
+        onBack={stepper.goBack}
+        step={{ stepNumber: stepIndex + 1, stepCount: stepLabels.length, label: stepLabels[stepIndex] ?? '' }}
+        contentStyle={footer ? styles.contentAboveFooter : null}
+        footer={footer}
+      >
+        <OfflineBanner message="What you enter is kept while you stay on this form." />
+        {rejectionReason ? (
+          <Banner
+            tone="warning"
+            icon="return-down-back"
+            title="Rejected because:"
+            message={rejectionReason}
+          />
+        ) : null}
+        {children}
+        <DiscardSheet
+          {...stepper.discardSheet}
+          message={submission.hasUnansweredAttempt ? UNANSWERED_DISCARD_MESSAGE : undefined}
+        />
+      </Screen>
+      {stepper.isReview ? <RepeatTapGuard /> : null}
+    </>
   );
 }
 
