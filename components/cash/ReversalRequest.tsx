@@ -9,7 +9,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useAgent } from '@/context/SessionContext';
 import { useCashRequestFlow } from '@/hooks/cash/useCashRequestFlow';
-import { useTransactionDetail } from '@/hooks/history/useTransactionDetail';
+import { useTransaction } from '@/hooks/queue/useTransaction';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Transaction } from '@/lib/api/types';
 import { getDisplayStatus } from '@/lib/transactions/status';
@@ -19,7 +19,7 @@ const COMMON_REASONS = ['Wrong amount', 'Wrong account', 'Entered twice'];
 export function ReversalRequest({ transactionId }: { transactionId: string }) {
   const agent = useAgent();
   const { formatMoney } = useFormatters();
-  const { transaction, error, refetch } = useTransactionDetail(transactionId);
+  const { transaction, error, refetch } = useTransaction(transactionId);
   const [reason, setReason] = useState('');
   const [hasAttempted, setHasAttempted] = useState(false);
   const trimmedReason = reason.trim();

@@ -19,7 +19,7 @@ interface TransactionProps {
 
 function OwedCashNotice({ transaction }: TransactionProps) {
   const { formatMoney } = useFormatters();
-  const { data: state, isError, refetch } = useCashState(transaction.id);
+  const { data: state, isError, refetch } = useCashState(transaction);
 
   if (!state) {
     if (!isError) return null;
@@ -56,7 +56,7 @@ function OwedCashNotice({ transaction }: TransactionProps) {
 
 function OpenReversalNotice({ transaction }: TransactionProps) {
   const isOwn = transaction.agentId === useAgent().id;
-  const requestId = useCashState(transaction.id).data?.openRequestId;
+  const requestId = useCashState(transaction).data?.openRequestId;
   if (!requestId) return null;
   return (
     <Banner
@@ -68,14 +68,14 @@ function OpenReversalNotice({ transaction }: TransactionProps) {
   );
 }
 
-function ReversalButton({ transaction: { id } }: TransactionProps) {
-  if (useCashState(id).data?.openRequestId) return null;
+function ReversalButton({ transaction }: TransactionProps) {
+  if (useCashState(transaction).data?.openRequestId) return null;
   return (
     <Button
       label="Request reversal"
       variant="danger"
       icon="arrow-undo"
-      onPress={() => router.push(`/cash/reversal?transactionId=${id}`)}
+      onPress={() => router.push(`/cash/reversal?transactionId=${transaction.id}`)}
     />
   );
 }

@@ -4,16 +4,17 @@ import { useCashState } from '@/hooks/cash/useCashState';
 import { useLocalTransactions } from '@/hooks/queue/useLocalTransactions';
 import { useTransaction } from '@/hooks/queue/useTransaction';
 import { findUnsyncedRecollection } from '@/lib/cash/position';
+import { keepLatestCopies } from '@/lib/transactions/copies';
 
 /** The collection to repeat. Offline it comes from the cash position that Home loaded. */
 export function useRecollection(originalId: string) {
   const agentId = useAgent().id;
   const { transaction, error, refetch } = useTransaction(originalId);
-  const stateQuery = useCashState(originalId);
   const owed = useCashPosition(agentId).data?.owedCollections.find(
     (item) => item.transaction.id === originalId,
   );
-  const original = transaction ?? owed?.transaction;
+  const [original] = keepLatestCopies([transaction, owed?.transaction].filter((copy) => copy !== undefined));
+  const stateQuery = useCashState(original);
   const state = stateQuery.data ?? owed;
   const unsyncedRecollection = findUnsyncedRecollection(originalId, state, useLocalTransactions());
 

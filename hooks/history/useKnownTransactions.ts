@@ -4,10 +4,11 @@ import { useServices } from '@/context/ServicesContext';
 import { useStore } from '@/context/useStore';
 import { useLocalTransactions } from '@/hooks/queue/useLocalTransactions';
 import type { Transaction } from '@/lib/api/types';
-import { deduplicateById } from '@/lib/arrays';
 import type { TransactionPage } from '@/lib/history/merge';
+import { keepLatestCopies } from '@/lib/transactions/copies';
 
 export const LIST_QUERY_KEY = ['transactions', 'list'] as const;
+export const DETAIL_QUERY_KEY = ['transactions', 'detail'] as const;
 
 /** Returns a function that lists the latest copy of every transaction that the device has. */
 export function useKnownTransactions(): () => Transaction[] {
@@ -16,12 +17,13 @@ export function useKnownTransactions(): () => Transaction[] {
   const loadedAtSignIn = useStore(useServices().totals.recentTransactions);
 
   return () => {
-    const cachedRows = queryClient
-      .getQueryCache()
-      .findAll({ queryKey: LIST_QUERY_KEY })
-      .sort((a, b) => a.state.dataUpdatedAt - b.state.dataUpdatedAt)
-      .flatMap((query) => (query.state.data as InfiniteData<TransactionPage> | undefined)?.pages ?? [])
+    const listRows = queryClient
+      .getQueriesData<InfiniteData<TransactionPage>>({ queryKey: LIST_QUERY_KEY })
+      .flatMap(([, list]) => list?.pages ?? [])
       .flatMap((page) => page.items);
-    return deduplicateById([...local, ...(loadedAtSignIn ?? []), ...cachedRows]);
+    const details = queryClient
+      .getQueriesData<Transaction>({ queryKey: DETAIL_QUERY_KEY })
+      .flatMap(([, detail]) => detail ?? []);
+    return keepLatestCopies([...local, ...(loadedAtSignIn ?? []), ...listRows, ...details]);
   };
 }

@@ -6,7 +6,8 @@ import { LIST_QUERY_KEY, useKnownTransactions } from '@/hooks/history/useKnownTr
 import { useLocalTransactions } from '@/hooks/queue/useLocalTransactions';
 import { listTransactions } from '@/lib/api/transactions';
 import type { Transaction, TransactionFilters } from '@/lib/api/types';
-import { compareNewestFirst, matchesFilters, mergePages, type TransactionPage } from '@/lib/history/merge';
+import { matchesFilters, mergePages, type TransactionPage } from '@/lib/history/merge';
+import { compareNewestFirst } from '@/lib/transactions/order';
 
 const DEFAULT_PAGE_SIZE = 30;
 

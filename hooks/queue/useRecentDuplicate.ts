@@ -1,29 +1,30 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/context/ServicesContext';
-import { useStore } from '@/context/useStore';
-import { useLocalTransactions } from '@/hooks/queue/useLocalTransactions';
+import { useAgent } from '@/context/SessionContext';
+import { useKnownTransactions } from '@/hooks/history/useKnownTransactions';
 import { listTransactions } from '@/lib/api/transactions';
 import type { Transaction } from '@/lib/api/types';
-import { deduplicateById } from '@/lib/arrays';
 import { findRecentDuplicate, type Payment } from '@/lib/totals/duplicates';
+import { keepLatestCopies } from '@/lib/transactions/copies';
 
 /** Answers at once from the device, and adds the server's matches when they arrive. */
-export function useRecentDuplicate(payment: Payment | null): Transaction | null {
-  const { api, clock, totals } = useServices();
-  const local = useLocalTransactions();
-  const recent = useStore(totals.recentTransactions);
-  const filters = payment && {
+export function useRecentDuplicate(payment: Payment): Transaction | null {
+  const { api, clock } = useServices();
+  const agentId = useAgent().id;
+  const listKnownTransactions = useKnownTransactions();
+  const filters = {
     type: payment.type,
     minAmountMinor: payment.amountMinor,
     maxAmountMinor: payment.amountMinor,
   };
   const { data } = useQuery({
     queryKey: ['transactions', 'same-amount', filters],
-    queryFn: filters ? () => listTransactions(api, { ...filters, scope: 'own' }) : skipToken,
+    queryFn: () => listTransactions(api, { ...filters, scope: 'own' }),
   });
 
-  if (!payment) return null;
-  const transactions = deduplicateById([...(recent ?? []), ...local, ...(data?.items ?? [])]);
-  return findRecentDuplicate(payment, transactions, clock.getServerTimeMs());
+  const ownTransactions = keepLatestCopies([...listKnownTransactions(), ...(data?.items ?? [])]).filter(
+    (transaction) => transaction.agentId === agentId,
+  );
+  return findRecentDuplicate(payment, ownTransactions, clock.getServerTimeMs());
 }

@@ -23,7 +23,6 @@ export function useTodayTotals() {
     /** A lower bound, which counts only local collections while `totals` is undefined. */
     knownTotals,
     error: serverTotals ? null : error,
-    isPending: !serverTotals && !error,
     refetch,
   };
 }

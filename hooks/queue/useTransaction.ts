@@ -1,25 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useApi } from '@/context/ServicesContext';
-import { useLocalTransactions } from '@/hooks/queue/useLocalTransactions';
+import { DETAIL_QUERY_KEY, useKnownTransactions } from '@/hooks/history/useKnownTransactions';
 import { getTransaction } from '@/lib/api/transactions';
-import type { Transaction } from '@/lib/api/types';
+import { keepLatestCopies } from '@/lib/transactions/copies';
 
-/** Shows a local collection without the network, and the server's copy once there is one. */
+/** Answers at once from the device's latest copy, also offline, and refreshes it from the server. */
 export function useTransaction(id: string) {
   const api = useApi();
-  const local = useLocalTransactions().find((transaction) => transaction.id === id);
-  const query = useQuery({
-    queryKey: ['transactions', 'detail', id],
+  const listKnownTransactions = useKnownTransactions();
+  const knownCopy = listKnownTransactions().find((transaction) => transaction.id === id);
+  const { data, error, refetch } = useQuery({
+    queryKey: [...DETAIL_QUERY_KEY, id],
     queryFn: () => getTransaction(api, id),
-    enabled: local?.status !== 'pending_sync',
+    enabled: knownCopy?.status !== 'pending_sync',
   });
-  const transaction: Transaction | undefined = query.data ?? local;
+  const [transaction] = keepLatestCopies([knownCopy, data].filter((copy) => copy !== undefined));
 
-  return {
-    transaction,
-    error: transaction ? null : query.error,
-    isPending: !transaction && query.isPending,
-    refetch: query.refetch,
-  };
+  return { transaction, error: transaction ? null : error, refetch: (): void => void refetch() };
 }

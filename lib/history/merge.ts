@@ -1,5 +1,6 @@
 import type { Transaction, TransactionFilters } from '@/lib/api/types';
 import { deduplicateById } from '@/lib/arrays';
+import { compareNewestFirst } from '@/lib/transactions/order';
 import { getDisplayStatus } from '@/lib/transactions/status';
 
 export interface TransactionPage {
@@ -35,21 +36,6 @@ export function matchesFilters(
     (!dateTo || transaction.businessDate <= dateTo) &&
     transaction.amountMinor >= (minAmountMinor ?? 0) &&
     transaction.amountMinor <= (maxAmountMinor ?? Infinity)
-  );
-}
-
-/** On Hermes, each `localeCompare` call constructs a collator in the platform's ICU. */
-function compareCodeUnits(a: string, b: string): number {
-  if (a === b) return 0;
-  return a < b ? -1 : 1;
-}
-
-/** The server's order. */
-export function compareNewestFirst(a: Transaction, b: Transaction): number {
-  return (
-    compareCodeUnits(b.businessDate, a.businessDate) ||
-    Date.parse(b.createdAt) - Date.parse(a.createdAt) ||
-    compareCodeUnits(b.id, a.id)
   );
 }
 

@@ -1,10 +1,7 @@
 import type { Transaction } from '@/lib/api/types';
-import { deduplicateById } from '@/lib/arrays';
 import type { QueueItem } from '@/lib/queue/types';
-
-export function sortNewestFirst(transactions: readonly Transaction[]): Transaction[] {
-  return [...transactions].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
-}
+import { keepLatestCopies } from '@/lib/transactions/copies';
+import { compareNewestFirst } from '@/lib/transactions/order';
 
 export function filterAgentItems(items: readonly QueueItem[], agentId: string | null): QueueItem[] {
   return items.filter((item) => item.transaction.agentId === agentId);
@@ -17,5 +14,5 @@ export function mergeLocalTransactions(
   agentId: string | null,
 ): Transaction[] {
   const queued = filterAgentItems(items, agentId).map((item) => item.transaction);
-  return sortNewestFirst(deduplicateById([...queued, ...storedTransactions]));
+  return keepLatestCopies([...queued, ...storedTransactions]).sort(compareNewestFirst);
 }

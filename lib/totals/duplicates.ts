@@ -1,7 +1,8 @@
 import type { Transaction } from '@/lib/api/types';
-import { sortNewestFirst } from '@/lib/queue/localTransactions';
+import { compareNewestFirst } from '@/lib/transactions/order';
+import { isVoid } from '@/lib/transactions/status';
 
-export const DUPLICATE_WINDOW_MS = 60 * 60_000;
+const DUPLICATE_WINDOW_MS = 60 * 60_000;
 
 export type Payment = Pick<Transaction, 'type' | 'toAccount' | 'amountMinor'>;
 
@@ -16,9 +17,8 @@ export function findRecentDuplicate(
       transaction.type === payment.type &&
       transaction.toAccount === payment.toAccount &&
       transaction.amountMinor === payment.amountMinor &&
-      transaction.status !== 'failed' &&
-      !transaction.reversedAt &&
+      !isVoid(transaction) &&
       nowMs - Date.parse(transaction.createdAt) <= DUPLICATE_WINDOW_MS,
   );
-  return sortNewestFirst(matches)[0] ?? null;
+  return matches.sort(compareNewestFirst)[0] ?? null;
 }

@@ -1,11 +1,10 @@
 import type { ServerTotals, Transaction } from '@/lib/api/types';
+import { isVoid } from '@/lib/transactions/status';
 
 export interface TodayTotals {
   collectionAmountMinor: number;
   collectionCount: number;
   transferAmountMinor: number;
-  /** How many of today's collections are still queued. */
-  waitingCount: number;
 }
 
 /**
@@ -21,14 +20,15 @@ export function calculateTodayTotals(
   const businessDate = current?.businessDate ?? deviceBusinessDate;
   const countedIds = new Set(current?.transactionIds);
 
-  const todays = localTransactions.filter((transaction) => transaction.businessDate === businessDate);
-  const uncounted = todays.filter(({ id, status }) => status !== 'failed' && !countedIds.has(id));
+  const uncounted = localTransactions.filter(
+    (transaction) =>
+      transaction.businessDate === businessDate && !isVoid(transaction) && !countedIds.has(transaction.id),
+  );
   const uncountedAmountMinor = uncounted.reduce((sum, { amountMinor }) => sum + amountMinor, 0);
 
   return {
     collectionAmountMinor: (current?.collectionAmountMinor ?? 0) + uncountedAmountMinor,
     collectionCount: (current?.collectionCount ?? 0) + uncounted.length,
     transferAmountMinor: current?.transferAmountMinor ?? 0,
-    waitingCount: todays.filter(({ status }) => status === 'pending_sync').length,
   };
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { createCashState, createOwedCollection, createReversalDetail } from '@/__tests__/support/cash';
 import {
@@ -8,8 +9,9 @@ import {
   createTransaction,
   TEST_PIN,
 } from '@/__tests__/support/factories';
-import { respondWithError } from '@/__tests__/support/httpStub';
+import { failWithNetworkError, respondWithError } from '@/__tests__/support/httpStub';
 import { pressButton, pressKeys } from '@/__tests__/support/interactions';
+import { createCustomerDetail, CUSTOMER } from '@/__tests__/support/payments';
 import { advanceApp, renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
 import type { OwedCollection } from '@/lib/api/cash';
 
@@ -145,6 +147,40 @@ describe('cash owed to a customer', () => {
     await renderOwedCash(owed, { route: `/collect?originalTransactionId=${owed.transaction.id}` });
 
     expect(screen.getByText('Nothing to collect again')).toBeOnTheScreen();
+  });
+});
+
+describe('a collection that is reversed after it was viewed', () => {
+  /** Leaves the server unable to give the collection's new cash state. */
+  async function viewThenReverse(): Promise<string> {
+    const posted = createTransaction({ customerId: CUSTOMER.id });
+    const { http } = await renderDetail(posted);
+    await pressButton('Go back');
+    http.stubAll({
+      'GET /customers/{id}': createCustomerDetail(CUSTOMER),
+      'GET /transactions/{id}': { ...posted, reversedAt: new Date().toISOString() },
+      'GET /transactions/{id}/cash': failWithNetworkError,
+    });
+    return posted.id;
+  }
+
+  async function openRoute(href: string): Promise<void> {
+    act(() => router.push(href));
+    await advanceApp(DEPENDENT_QUERY_DELAY_MS);
+    await advanceApp(DEPENDENT_QUERY_DELAY_MS);
+    await advanceApp(DEPENDENT_QUERY_DELAY_MS);
+  }
+
+  it('is not shown as settled', async () => {
+    await openRoute(`/history/${await viewThenReverse()}`);
+
+    expect(screen.getByText('We couldn’t check whether this cash is still owed.')).toBeOnTheScreen();
+  });
+
+  it('can be collected again', async () => {
+    await openRoute(`/collect?originalTransactionId=${await viewThenReverse()}`);
+
+    expect(await screen.findByText(/^Collecting again/)).toBeOnTheScreen();
   });
 });
 

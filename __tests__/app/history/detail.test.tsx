@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createTransaction } from '@/__tests__/support/factories';
 import { createPage, pressControl, submitCollection } from '@/__tests__/support/history';
 import { neverRespond, respondWithError, type Stub } from '@/__tests__/support/httpStub';
-import { renderApp } from '@/__tests__/support/renderApp';
+import { advanceApp, renderApp } from '@/__tests__/support/renderApp';
 
 function renderDetail(detailStub: Stub) {
   return renderApp({ route: '/history/transaction-id', stubs: { 'GET /transactions/{id}': detailStub } });
@@ -77,4 +77,19 @@ it('shows a queued collection as provisional', async () => {
   await pressControl('button', /Peter Otieno/);
 
   expect(await screen.findByText('Provisional')).toBeOnTheScreen();
+});
+
+it('shows the reversal of a collection from this session while offline', async () => {
+  const app = await renderApp({ route: '/history', stubs: { 'GET /transactions/{id}': neverRespond } });
+  app.http.stub('GET /transactions', neverRespond);
+  const reversed = { ...(await submitCollection(app)), reversedAt: new Date().toISOString() };
+  await advanceApp(1);
+  app.http.stub('GET /transactions', createPage([reversed]));
+  await pressControl('radio', 'Collections');
+  await advanceApp(1);
+  act(() => app.adapters.connectivity.setIsOnline(false));
+
+  await pressControl('button', /Peter Otieno/);
+
+  expect(screen.getByText(/^Reversed on/)).toBeOnTheScreen();
 });

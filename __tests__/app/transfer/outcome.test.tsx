@@ -8,7 +8,7 @@ import {
   type Stub,
 } from '@/__tests__/support/httpStub';
 import { pressButton, pressKeys } from '@/__tests__/support/interactions';
-import { acceptTransfer, approvePayment, fillTransfer } from '@/__tests__/support/payments';
+import { acceptTransfer, approvePayment, fillTransfer, PAYEE, typeText } from '@/__tests__/support/payments';
 import { advanceApp } from '@/__tests__/support/renderApp';
 import type { TestDevice } from '@/__tests__/support/testDevice';
 import { REQUEST_TIMEOUT_MS } from '@/lib/api/transport';
@@ -34,9 +34,30 @@ describe('sending a transfer', () => {
     expect(screen.getByText('Hassan Ali •••• 5530')).toBeOnTheScreen();
   });
 
-  it('shows a refusal that arises after the PIN, and lets the agent edit the form', async () => {
+  it('warns about entering it again, before any list has reloaded', async () => {
+    const app = await fillTransfer();
+    await pressButton('Continue');
+    app.http.stubAll({ 'GET /transactions': neverRespond, 'GET /transactions/{id}': neverRespond });
+    await approvePayment();
+    await pressButton('Done');
+
+    await pressButton('Transfer');
+    await pressButton(/Grace Wanjiru/);
+    await typeText('To account number', PAYEE.accountNumber);
+    await typeText('Amount', '125');
+    await pressButton('Continue');
+
+    expect(screen.getByText(/You already sent KES 125.00/)).toBeOnTheScreen();
+  });
+
+  it('shows a refusal that arises after the PIN', async () => {
     await sendTransfer(respondWithError(422, 'insufficient_funds'));
+
     expect(screen.getByText('There isn’t enough money in the account.')).toBeOnTheScreen();
+  });
+
+  it('returns to the filled form after a refusal', async () => {
+    await sendTransfer(respondWithError(422, 'insufficient_funds'));
 
     await pressButton('Edit transfer');
 

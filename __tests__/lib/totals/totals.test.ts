@@ -55,7 +55,6 @@ describe('findLimitViolation', () => {
     collectionAmountMinor: 1_700,
     collectionCount: 4,
     transferAmountMinor: 400,
-    waitingCount: 0,
   };
 
   it.each([
@@ -65,6 +64,12 @@ describe('findLimitViolation', () => {
     ['transfer', 501, { kind: 'transaction', limitMinor: 500, remainingMinor: 500 }],
   ] as const)('checks a %s of %i', (type, amountMinor, expectedViolation) => {
     expect(findLimitViolation(type, amountMinor, agent, totals)).toEqual(expectedViolation);
+  });
+
+  it('counts today’s transfers toward the daily transfer limit', () => {
+    const violation = findLimitViolation('transfer', 101, agent, { ...totals, transferAmountMinor: 900 });
+
+    expect(violation).toEqual({ kind: 'daily', limitMinor: 1_000, remainingMinor: 100 });
   });
 });
 

@@ -9,12 +9,12 @@ import { ShareReceiptError } from '@/components/receipt/ShareReceiptError';
 import { TransactionReceipt } from '@/components/receipt/TransactionReceipt';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
-import { useTransactionDetail } from '@/hooks/history/useTransactionDetail';
+import { useTransaction } from '@/hooks/queue/useTransaction';
 import { useShareReceipt } from '@/hooks/receipts/useShareReceipt';
 
 export default function TransactionScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { transaction, error, refetch } = useTransactionDetail(id);
+  const { transaction, error, refetch } = useTransaction(id);
   const { receiptRef, ...share } = useShareReceipt();
 
   if (!transaction) {
