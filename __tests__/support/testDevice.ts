@@ -1,5 +1,6 @@
 import { createFakeAdapters, type FakeAdapters } from '@/dev/fakes/createFakeAdapters';
-import type { CustomerSummary, Profile } from '@/lib/api/types';
+import type { CustomerSummary, Profile, Transaction } from '@/lib/api/types';
+import { mergeLocalTransactions } from '@/lib/queue/localTransactions';
 import { createServices, type Services } from '@/lib/services';
 
 import { createDefaultStubs } from './defaultStubs';
@@ -42,12 +43,10 @@ export async function signIn(
   await advanceTime();
 }
 
-/** Turns on fake timers and starts the real services, without React, on fake adapters and stubbed HTTP. */
+/** Starts the real services, without React, on fake adapters and stubbed HTTP. */
 export async function startDevice(options: TestDeviceOptions = {}): Promise<TestDevice> {
   const { isEnrolled = true, isOnline = true, customers, stubs = {} } = options;
   const agent = options.agent ?? createProfile();
-  const systemTimeMs = Date.now();
-  jest.useFakeTimers({ now: systemTimeMs });
 
   const http = new HttpStub();
   const adapters = createFakeAdapters({ fetch: http.fetch });
@@ -87,4 +86,10 @@ export async function restartDevice(device: TestDevice, downtimeMs = 0): Promise
   const services = createServices({ apiUrl: TEST_API_URL, adapters });
   await services.start();
   return { ...device, adapters, services };
+}
+
+/** What the screens show the signed-in agent of the device's own collections. */
+export function listLocalTransactions({ queue, collections, session }: Services): Transaction[] {
+  const { items } = queue.contents.getState();
+  return mergeLocalTransactions(items, collections.storedTransactions.getState(), session.getAgentId());
 }

@@ -7,12 +7,12 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useAgent } from '@/context/SessionContext';
-import { useTransactionList } from '@/hooks/history/useTransactionList';
+import { type TransactionList, useTransactionList } from '@/hooks/history/useTransactionList';
 import type { CustomerSummary } from '@/lib/api/types';
 
 const ROW_COUNT = 5;
 
-function ActivityList({ list }: { list: ReturnType<typeof useTransactionList> }) {
+function ActivityList({ list }: { list: TransactionList }) {
   if (list.transactions.length > 0) {
     return (
       <ListGroup>
@@ -54,7 +54,7 @@ export function CustomerActivity({ customer }: { customer: CustomerSummary }) {
     onPress: () =>
       router.push({
         pathname: '/history',
-        params: { customerId: customer.id, customerName: customer.fullName, scope },
+        params: { customerId: customer.id, scope },
       }),
   };
 

@@ -3,6 +3,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Schemas } from '@/lib/api/types';
+import { ID_TYPE_LABELS } from '@/lib/submissions/labels';
 
 interface CustomerPersonalDetailsProps {
   idNumber: string | null;
@@ -15,7 +16,7 @@ export function CustomerPersonalDetails({ idNumber, details }: CustomerPersonalD
     <>
       <SectionHeader title="Details" />
       <ListGroup>
-        <DetailRow label={details.idType === 'passport' ? 'Passport' : 'National ID'} value={idNumber} />
+        <DetailRow label={ID_TYPE_LABELS[details.idType]} value={idNumber} />
         <DetailRow label="Date of birth" value={formatCalendarDate(details.dateOfBirth)} />
         <DetailRow label="Address" value={details.address} />
         {details.email ? <DetailRow label="E-mail" value={details.email} /> : null}

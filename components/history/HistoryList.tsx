@@ -14,6 +14,7 @@ import { spacing } from '@/constants/theme';
 import type { History } from '@/hooks/history/useHistory';
 import type { TransactionList } from '@/hooks/history/useTransactionList';
 import { useFormatters } from '@/hooks/useFormatters';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { groupByBusinessDate, type HistoryItem } from '@/lib/history/dayGroups';
 
 function DayHeading({ businessDate }: { businessDate: string }) {
@@ -54,16 +55,12 @@ function ListFooter({ list }: { list: TransactionList }) {
 
 export function HistoryList({ history }: { history: History }) {
   const { list } = history;
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(history.refresh);
   const [isAtTop, setIsAtTop] = useState(true);
   // Beneath another screen the list may have no height, which counts as having reached its end.
   const canLoadNextPage = useIsFocused() && list.hasNextPage && !list.nextPageError;
 
-  function refreshList(): void {
-    setIsRefreshing(true);
-    void history.refresh().finally(() => setIsRefreshing(false));
-  }
-  const refreshControl = <RefreshControl refreshing={isRefreshing} onRefresh={refreshList} />;
+  const refreshControl = <RefreshControl {...refreshProps} />;
 
   if (list.transactions.length === 0) {
     return (

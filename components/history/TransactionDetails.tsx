@@ -6,10 +6,10 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Transaction } from '@/lib/api/types';
 import { formatAccountNumber, formatReceiptNumber } from '@/lib/formatting';
+import { formatCoordinates } from '@/lib/submissions/labels';
 
-/** Five decimal places are about one metre. */
 function formatLocation({ lat, lng }: Transaction): string {
-  return lat === null || lng === null ? 'Not recorded' : `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+  return lat === null || lng === null ? 'Not recorded' : formatCoordinates({ lat, lng });
 }
 
 /** What the agent may see and the customer's receipt omits. */

@@ -13,8 +13,7 @@ import { useScreenSize } from '@/hooks/useScreenSize';
 import { getFailureMessage } from '@/lib/api/errorMessages';
 import type { Transaction } from '@/lib/api/types';
 import { maskAccountNumber } from '@/lib/formatting';
-import { STATUS_LABELS } from '@/lib/history/status';
-import { getDisplayStatus } from '@/lib/transactions/status';
+import { getDisplayStatus, STATUS_LABELS } from '@/lib/transactions/status';
 
 interface TransactionRowProps {
   transaction: Transaction;

@@ -1,8 +1,7 @@
 import { Pill } from '@/components/ui/Pill';
 import type { Tone } from '@/constants/theme';
 import type { Transaction } from '@/lib/api/types';
-import { STATUS_LABELS } from '@/lib/history/status';
-import { type DisplayStatus, getDisplayStatus } from '@/lib/transactions/status';
+import { type DisplayStatus, getDisplayStatus, STATUS_LABELS } from '@/lib/transactions/status';
 
 const STATUS_TONES: Record<DisplayStatus, Tone> = {
   pending_sync: 'warning',

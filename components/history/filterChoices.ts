@@ -1,6 +1,6 @@
 import type { Choice } from '@/components/ui/ChoiceChips';
 import { DATE_PRESET_LABELS, type HistoryFilters } from '@/lib/history/filters';
-import { STATUS_LABELS } from '@/lib/history/status';
+import { STATUS_LABELS } from '@/lib/transactions/status';
 
 function createChoices<Value extends string>(labels: Record<Value, string>): Choice<Value>[] {
   return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));

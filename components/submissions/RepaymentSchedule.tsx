@@ -33,7 +33,7 @@ function PaymentRow({ payment }: { payment: Schemas['ScheduledPayment'] }) {
   );
 }
 
-export function RepaymentSchedule({ quote }: { quote: LoanQuote }) {
+function RepaymentSchedule({ quote }: { quote: LoanQuote }) {
   const { formatMoney } = useFormatters();
   return (
     <>

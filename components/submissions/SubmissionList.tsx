@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
@@ -8,6 +8,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { spacing } from '@/constants/theme';
 import type { SubmissionPages } from '@/hooks/submissions/useSubmissionList';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { SubmissionSummary } from '@/lib/api/submissions';
 
 interface SubmissionListProps {
@@ -48,14 +49,10 @@ function NextPageState({ pages }: { pages: SubmissionPages }) {
 }
 
 export function SubmissionList({ pages, emptyState, renderRow }: SubmissionListProps) {
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(pages.refetch);
   const submissions = pages.data ?? [];
 
-  function refreshList(): void {
-    setIsRefreshing(true);
-    void pages.refetch().finally(() => setIsRefreshing(false));
-  }
-  const refreshControl = <RefreshControl refreshing={isRefreshing} onRefresh={refreshList} />;
+  const refreshControl = <RefreshControl {...refreshProps} />;
 
   if (submissions.length === 0) {
     return (

@@ -20,8 +20,8 @@ export function DestinationField({ control, fromAccount }: DestinationFieldProps
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name: 'toAccount' });
-  const { holderName, problem, isLoading } = useDestinationHolder(value, fromAccount);
-  const error = fieldState.error?.message ?? problem;
+  const { holderName, errorMessage, isLoading } = useDestinationHolder(value, fromAccount);
+  const error = fieldState.error?.message ?? errorMessage;
 
   return (
     <>

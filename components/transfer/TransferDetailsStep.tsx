@@ -25,7 +25,7 @@ interface TransferDetailsStepProps {
   account: AccountSummary;
 }
 
-function findSourceProblem(customer: CustomerSummary, account: AccountSummary): string | undefined {
+function getSourceError(customer: CustomerSummary, account: AccountSummary): string | undefined {
   if (isOtherBranchCustomer(customer)) return ERROR_MESSAGES.source_account_not_found;
   return account.status === 'frozen' ? ERROR_MESSAGES.source_account_frozen : undefined;
 }
@@ -36,7 +36,7 @@ export function TransferDetailsStep({ flow, customer, account }: TransferDetails
   const isOnline = useIsOnline();
   const amount = useController({ control: form.control, name: 'amountMinor' });
   const limitMessage = useLimitMessage('transfer', amount.field.value);
-  const sourceProblem = findSourceProblem(customer, account);
+  const sourceError = getSourceError(customer, account);
   const balanceMinor = selection.balancesMinor?.[account.id];
 
   function changeSource(): void {
@@ -56,7 +56,7 @@ export function TransferDetailsStep({ flow, customer, account }: TransferDetails
       <Button
         label="Continue"
         isLoading={form.isChecking}
-        isDisabled={!isOnline || Boolean(sourceProblem)}
+        isDisabled={!isOnline || Boolean(sourceError)}
         onPress={checkTransfer}
       />
     </>
@@ -67,7 +67,7 @@ export function TransferDetailsStep({ flow, customer, account }: TransferDetails
       <Field
         label="From"
         hint={balanceMinor === undefined ? undefined : `${formatMoney(balanceMinor)} available`}
-        error={sourceProblem}
+        error={sourceError}
       >
         <SelectedCustomerCard
           customer={customer}

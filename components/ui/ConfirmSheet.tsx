@@ -12,7 +12,6 @@ interface ConfirmSheetProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-  isLoading?: boolean;
   onConfirm(): void;
   onClose(): void;
   children?: ReactNode;
@@ -23,7 +22,6 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = false,
-  isLoading,
   onConfirm,
   children,
   ...sheetProps
@@ -36,7 +34,6 @@ export function ConfirmSheet({
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
-            isLoading={isLoading}
             onPress={onConfirm}
           />
           <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} />

@@ -1,4 +1,3 @@
-import { ConnectionNeeded } from '@/components/ui/ConnectionNeeded';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getErrorMessage } from '@/lib/api/errorMessages';
@@ -11,24 +10,23 @@ interface ErrorStateProps {
   isCompact?: boolean;
 }
 
+const CONNECTION_NEEDED = {
+  icon: 'cloud-offline-outline',
+  tone: 'warning',
+  title: 'Connection needed',
+  message: 'The bank cannot be reached. Check your signal and try again.',
+} as const;
+
 export function ErrorState({
   error,
   title = 'This could not be loaded',
   onRetry,
   isCompact,
 }: ErrorStateProps) {
-  const isUnreachable = isConnectionError(error);
-  useAnnouncement(isUnreachable ? null : title);
+  const description = isConnectionError(error)
+    ? CONNECTION_NEEDED
+    : ({ icon: 'alert-circle-outline', tone: 'danger', title, message: getErrorMessage(error) } as const);
+  useAnnouncement(description.title);
 
-  if (isUnreachable) return <ConnectionNeeded onRetry={onRetry} isCompact={isCompact} />;
-  return (
-    <EmptyState
-      icon="alert-circle-outline"
-      tone="danger"
-      title={title}
-      message={getErrorMessage(error)}
-      action={{ label: 'Retry', onPress: onRetry }}
-      isCompact={isCompact}
-    />
-  );
+  return <EmptyState {...description} action={{ label: 'Retry', onPress: onRetry }} isCompact={isCompact} />;
 }

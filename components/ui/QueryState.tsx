@@ -1,7 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { ConnectionNeeded } from '@/components/ui/ConnectionNeeded';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 
@@ -24,7 +23,6 @@ export function QueryState<Data>({
   const retryQuery = () => void query.refetch();
 
   if (query.data !== undefined) return children(query.data);
-  if (query.fetchStatus === 'paused') return <ConnectionNeeded onRetry={retryQuery} isCompact={isCompact} />;
   if (query.error && query.fetchStatus === 'idle') {
     return <ErrorState error={query.error} title={errorTitle} onRetry={retryQuery} isCompact={isCompact} />;
   }

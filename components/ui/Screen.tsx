@@ -11,6 +11,7 @@ import { ScreenHeader, type ScreenHeaderProps } from '@/components/ui/ScreenHead
 import { StepBar, type StepBarProps } from '@/components/ui/StepBar';
 import { colors, spacing } from '@/constants/theme';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useScreenSize } from '@/hooks/useScreenSize';
 
 interface ScreenProps extends Partial<ScreenHeaderProps> {
@@ -46,18 +47,9 @@ export function Screen({
   const isFooterInBody = isScrollable && isShort && hasLargeText;
   const hasPinnedFooter = Boolean(footer) && !isFooterInBody;
   const [footerHeight, setFooterHeight] = useState(0);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(onRefresh);
   const bottomPadding = useBottomPadding();
   const keyboardOverlap = bottomPadding - spacing.md;
-
-  async function refreshContent(): Promise<void> {
-    setIsRefreshing(true);
-    try {
-      await onRefresh?.();
-    } finally {
-      setIsRefreshing(false);
-    }
-  }
 
   return (
     <View
@@ -78,9 +70,7 @@ export function Screen({
           key={step?.label}
           bottomOffset={(hasPinnedFooter ? footerHeight - keyboardOverlap : 0) + keyboardMargin}
           keyboardShouldPersistTaps="handled"
-          refreshControl={
-            onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refreshContent} />
-          }
+          refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
           style={styles.body}
           contentContainerStyle={[
             styles.content,

@@ -12,7 +12,6 @@ export function useCustomer(id: string | undefined) {
   const {
     data: detail,
     error,
-    isLoading,
     refetch,
   } = useQuery({
     queryKey: ['customers', 'detail', id],
@@ -20,5 +19,5 @@ export function useCustomer(id: string | undefined) {
   });
   const customer: CustomerSummary | undefined = detail ?? cachedCustomer;
 
-  return { customer, detail, error, isPending: isLoading, refetch };
+  return { customer, detail, error, refetch };
 }

@@ -15,7 +15,7 @@ export function useHistory() {
   const list = useTransactionList(queryFilters);
   const summary = useTransactionSummary(queryFilters, list, hasFilters);
 
-  async function refresh(): Promise<void> {
+  async function refreshHistory(): Promise<void> {
     void queue.sync();
     await queryClient.invalidateQueries({ queryKey: ['transactions'] });
   }
@@ -26,6 +26,6 @@ export function useHistory() {
     summary,
     /** The server confirmed that there is nothing to filter. */
     isEmpty: !hasFilters && !list.isLoading && !list.error && list.transactions.length === 0,
-    refresh,
+    refresh: refreshHistory,
   };
 }

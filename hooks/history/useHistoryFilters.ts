@@ -13,8 +13,6 @@ import {
   NO_FILTERS,
 } from '@/lib/history/filters';
 
-export type HistoryFilterState = ReturnType<typeof useHistoryFilters>;
-
 /** Starts from the route's `customerId` and, for a supervisor, its `scope` and `agentId`. */
 export function useHistoryFilters() {
   const params = useLocalSearchParams<{ customerId?: string; agentId?: string; scope?: string }>();

@@ -9,7 +9,7 @@ import { parseAccountNumber } from '@/lib/transfers/form';
 interface DestinationHolder {
   holderName?: string;
   /** Why the account cannot receive the transfer. A failed lookup is left to the check on Continue. */
-  problem?: string;
+  errorMessage?: string;
   isLoading?: boolean;
 }
 
@@ -23,8 +23,8 @@ export function useDestinationHolder(text: string, fromAccount: string): Destina
     queryFn: accountNumber && !isSameAccount ? () => getAccountHolder(api, accountNumber) : skipToken,
   });
 
-  if (isSameAccount) return { problem: ERROR_MESSAGES.same_account };
-  if (hasErrorCode(error, 'account_not_found')) return { problem: ERROR_MESSAGES.account_not_found };
-  if (data?.status === 'frozen') return { problem: ERROR_MESSAGES.account_frozen };
+  if (isSameAccount) return { errorMessage: ERROR_MESSAGES.same_account };
+  if (hasErrorCode(error, 'account_not_found')) return { errorMessage: ERROR_MESSAGES.account_not_found };
+  if (data?.status === 'frozen') return { errorMessage: ERROR_MESSAGES.account_frozen };
   return { holderName: data?.holderName, isLoading };
 }

@@ -10,7 +10,7 @@ interface PhotoUpload {
 }
 
 /** The time that `byteCount` bytes take on the slowest supported link, plus the usual wait for an answer. */
-export function getUploadTimeoutMs(byteCount: number): number {
+function getUploadTimeoutMs(byteCount: number): number {
   return Math.ceil((byteCount * 8 * 1000) / MIN_BITS_PER_SECOND) + REQUEST_TIMEOUT_MS;
 }
 

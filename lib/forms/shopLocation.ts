@@ -1,24 +1,11 @@
 import type { LocationAdapter, Position } from '@/lib/adapters';
+import { raceWithTimeout } from '@/lib/timeout';
 
 export type LocationFailure = 'denied' | 'switchedOff' | 'noFix';
 
 export const LOCATION_TIMEOUT_MS = 20_000;
 /** A position this imprecise may lie in another street. */
 export const POOR_ACCURACY_METRES = 100;
-
-async function waitForPosition(location: LocationAdapter): Promise<Position | 'noFix'> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<'noFix'>((resolve) => {
-    timer = setTimeout(() => resolve('noFix'), LOCATION_TIMEOUT_MS);
-  });
-  try {
-    return await Promise.race([location.getPosition(), timeout]);
-  } catch {
-    return 'noFix';
-  } finally {
-    clearTimeout(timer);
-  }
-}
 
 /** Returns the phone's position, or the reason that it has none. */
 export async function findShopPosition(
@@ -28,7 +15,8 @@ export async function findShopPosition(
   // iOS reports the permission as denied while location services are off, so they are checked first.
   if (!(await location.getIsServiceEnabled())) return 'switchedOff';
   const permission = await (canPrompt ? location.requestPermission() : location.getPermission());
-  return permission === 'granted' ? waitForPosition(location) : 'denied';
+  if (permission !== 'granted') return 'denied';
+  return (await raceWithTimeout(location.getPosition(), LOCATION_TIMEOUT_MS).catch(() => null)) ?? 'noFix';
 }
 
 export function formatAccuracy({ accuracyMetres }: Position): string {

@@ -1,5 +1,5 @@
 import { DATE_PRESET_LABELS, type HistoryFilters } from '@/lib/history/filters';
-import { STATUS_LABELS } from '@/lib/history/status';
+import { STATUS_LABELS } from '@/lib/transactions/status';
 
 export interface FilterChip {
   key: string;

@@ -2,9 +2,8 @@ import type { Position } from '@/lib/adapters';
 import type { CollectionRequest, Enrolment, Transaction } from '@/lib/api/types';
 import type { BrandingService } from '@/lib/branding';
 import { getBusinessDate } from '@/lib/dates';
-import { DeviceError } from '@/lib/errors';
+import { DeviceError, ignoreError } from '@/lib/errors';
 import type { PinService } from '@/lib/pin/pinService';
-import { mergeLocalTransactions } from '@/lib/queue/localTransactions';
 import type { QueueService } from '@/lib/queue/queueService';
 import { signCollection } from '@/lib/queue/signature';
 import type { QueueRecord } from '@/lib/queue/types';
@@ -12,6 +11,7 @@ import { createReceiptCode } from '@/lib/receipts/receiptCode';
 import type { SessionService } from '@/lib/session/sessionService';
 import type { ActiveSession } from '@/lib/session/types';
 import type { ReadonlyStore } from '@/lib/store';
+import { raceWithTimeout } from '@/lib/timeout';
 
 export const PROVISIONAL_RECEIPT_DELAY_MS = 3_000;
 
@@ -79,17 +79,6 @@ function createQueueRecord(
   return { id, request, transaction };
 }
 
-function waitAtMost(promise: Promise<void>, timeoutMs: number): Promise<void> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, timeoutMs);
-    const finish = () => {
-      clearTimeout(timer);
-      resolve();
-    };
-    promise.then(finish, finish);
-  });
-}
-
 export function createCollectionService({
   session,
   pin,
@@ -98,14 +87,6 @@ export function createCollectionService({
   storedTransactions,
 }: CollectionDependencies) {
   const pendingSubmissions = new Map<string, Promise<Transaction>>();
-
-  function listLocalTransactions(): Transaction[] {
-    return mergeLocalTransactions(
-      queue.contents.getState().items,
-      storedTransactions.getState(),
-      session.getAgentId(),
-    );
-  }
 
   function findLocalTransaction(id: string): Transaction | undefined {
     return (
@@ -126,7 +107,7 @@ export function createCollectionService({
 
     const { timeZone } = branding.store.getState();
     const item = await queue.add(createQueueRecord(input, activeSession, enrolment, createdAt, timeZone));
-    await waitAtMost(queue.sendNewItem(item), PROVISIONAL_RECEIPT_DELAY_MS);
+    await raceWithTimeout(queue.sendNewItem(item).catch(ignoreError), PROVISIONAL_RECEIPT_DELAY_MS);
     return findLocalTransaction(item.id) ?? item.transaction;
   }
 
@@ -145,5 +126,5 @@ export function createCollectionService({
     return submission;
   }
 
-  return { submit, storedTransactions, listLocalTransactions };
+  return { submit, storedTransactions };
 }

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 export const CODE_LENGTH = 6;
 export const MIN_PASSWORD_LENGTH = 10;
-export const MAX_PASSWORD_LENGTH = 128;
+const MAX_PASSWORD_LENGTH = 128;
 
 export const signInSchema = z.object({
   email: z.pipe(

@@ -1,7 +1,7 @@
 import { createStore } from '@/lib/store';
 
 export const INACTIVITY_TIMEOUT_MS = 5 * 60_000;
-export const INACTIVITY_WARNING_MS = INACTIVITY_TIMEOUT_MS - 30_000;
+const INACTIVITY_WARNING_MS = INACTIVITY_TIMEOUT_MS - 30_000;
 const MAX_CLOCK_REGRESSION_MS = 60_000;
 const PERSIST_INTERVAL_MS = 5_000;
 
@@ -38,7 +38,7 @@ export function createInactivityMonitor({ persistActivity, onWarning, onExpiry }
     timer = setTimeout(checkExpiry, (isWarningDue ? INACTIVITY_TIMEOUT_MS : INACTIVITY_WARNING_MS) - idleMs);
   }
 
-  async function flush(): Promise<void> {
+  async function flushActivity(): Promise<void> {
     if (lastActivityMs === null) return;
     persistedActivityMs = lastActivityMs;
     await persistActivity(lastActivityMs);
@@ -51,7 +51,7 @@ export function createInactivityMonitor({ persistActivity, onWarning, onExpiry }
 
     lastActivityMs = nowMs;
     checkExpiry();
-    if (Math.abs(nowMs - persistedActivityMs) >= PERSIST_INTERVAL_MS) void flush();
+    if (Math.abs(nowMs - persistedActivityMs) >= PERSIST_INTERVAL_MS) void flushActivity();
   }
 
   return {
@@ -59,7 +59,7 @@ export function createInactivityMonitor({ persistActivity, onWarning, onExpiry }
     checkExpiry,
     recordActivity,
     /** Persists the latest activity, which `recordActivity` does only at intervals. */
-    flush,
+    flush: flushActivity,
     start(activityMs: number): void {
       lastActivityMs = persistedActivityMs = activityMs;
       checkExpiry();

@@ -2,6 +2,13 @@ import type { Transaction } from '@/lib/api/types';
 
 export type DisplayStatus = Transaction['status'] | 'reversed';
 
+export const STATUS_LABELS: Record<DisplayStatus, string> = {
+  pending_sync: 'Pending sync',
+  posted: 'Posted',
+  failed: 'Failed',
+  reversed: 'Reversed',
+};
+
 /** A reversal keeps `status` as posted and sets `reversedAt`. */
 export function getDisplayStatus({
   status,

@@ -123,6 +123,17 @@ describe('blockers', () => {
 });
 
 describe('deciding', () => {
+  it('downloads the customer cache after opening an account', async () => {
+    const opening = createOpeningDetail();
+    const { http } = await renderApproval(opening);
+    http.stub(POST_DECISION, { ...opening, ...createDecidedFields('approved'), accountNumber: '1000482917' });
+
+    await pressButton('Approve');
+    await pressKeys(TEST_PIN);
+
+    expect(http.getRequests('GET /customers/cache')).toHaveLength(1);
+  });
+
   it('sends an approval with the PIN proof', async () => {
     const { http } = await renderApproval();
 

@@ -13,6 +13,7 @@ import {
   reviewCollection,
 } from '@/__tests__/support/payments';
 import { advanceApp, renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
+import { listLocalTransactions } from '@/__tests__/support/testDevice';
 import { PROVISIONAL_RECEIPT_DELAY_MS } from '@/lib/queue/collectionService';
 
 const WRONG_PIN = '135790';
@@ -64,7 +65,7 @@ describe('approving a collection', () => {
     await approvePayment(WRONG_PIN);
 
     expect(screen.getByText('Wrong PIN. 4 attempts left.')).toBeOnTheScreen();
-    expect(services.collections.listLocalTransactions()).toEqual([]);
+    expect(listLocalTransactions(services)).toEqual([]);
   });
 
   it('shows Sign in after five wrong PINs', async () => {

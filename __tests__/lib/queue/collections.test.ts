@@ -6,7 +6,13 @@ import {
   type RecordedRequest,
   respondWithError,
 } from '@/__tests__/support/httpStub';
-import { advanceTime, restartDevice, signIn, startDevice } from '@/__tests__/support/testDevice';
+import {
+  advanceTime,
+  listLocalTransactions,
+  restartDevice,
+  signIn,
+  startDevice,
+} from '@/__tests__/support/testDevice';
 
 it('posts an online collection with one request', async () => {
   const { services, http } = await startDevice();
@@ -78,7 +84,7 @@ describe('slow responses', () => {
 
     const [{ body: firstRequest }] = http.getRequests('POST /transactions');
     expect(http.getRequests('POST /transactions/batch')).toMatchObject([{ body: { items: [firstRequest] } }]);
-    expect(services.collections.listLocalTransactions()).toMatchObject([{ status: 'posted' }]);
+    expect(listLocalTransactions(services)).toMatchObject([{ status: 'posted' }]);
   });
 });
 
@@ -101,7 +107,7 @@ describe('repeated taps', () => {
 
       await services.collections.submit({ ...input, amountMinor: 20_000 });
 
-      expect(services.collections.listLocalTransactions()).toMatchObject([{ amountMinor: 2_000 }]);
+      expect(listLocalTransactions(services)).toMatchObject([{ amountMinor: 2_000 }]);
     },
   );
 });
@@ -157,7 +163,7 @@ describe('refusals', () => {
       code: 'storageFailed',
     });
 
-    expect([...http.requests, ...services.collections.listLocalTransactions()]).toEqual([]);
+    expect([...http.requests, ...listLocalTransactions(services)]).toEqual([]);
   });
 
   it('rejects an amount that was parsed before the bank’s minorUnits loaded', async () => {

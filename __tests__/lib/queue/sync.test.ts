@@ -10,6 +10,7 @@ import {
 } from '@/__tests__/support/httpStub';
 import {
   advanceTime,
+  listLocalTransactions,
   restartDevice,
   signIn,
   startDevice,
@@ -42,7 +43,7 @@ describe('sending', () => {
 
     await reconnect(device);
 
-    expect(device.services.collections.listLocalTransactions()).toMatchObject([{ status: 'posted' }]);
+    expect(listLocalTransactions(device.services)).toMatchObject([{ status: 'posted' }]);
   });
 
   it('does not restore a posted item after a restart', async () => {
@@ -228,7 +229,7 @@ describe('another agent on the device', () => {
 
     await signIn(device, createProfile({ id: createId() }), { [BATCH]: stub });
 
-    expect(device.services.collections.listLocalTransactions()).toEqual([]);
+    expect(listLocalTransactions(device.services)).toEqual([]);
   });
 });
 
