@@ -201,7 +201,7 @@ def test_valid_requests_hold_every_documented_field(client, factory):
 @hypothesis.example(MAX_AMOUNT_MINOR, MAX_SIGNED_AT_MS)
 @hypothesis.example(1, 0)
 def test_correctly_signed_bad_values(client, factory, id_field_name, amount_minor, signed_at_ms):
-    """A mutated signed field fails at the signature, so these values are signed to reach the posting rules."""
+    """A mutated field fails at the signature, so these values are signed to reach the posting rules."""
     scenario = Scenario(factory)
     collection = scenario.owner.sign_collection(
         scenario.account,
