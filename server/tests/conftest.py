@@ -1,34 +1,39 @@
 import secrets
-from contextlib import contextmanager
+from contextlib import closing, contextmanager
 
 import pytest
 from fastapi.testclient import TestClient
 
 from fieldteller.app import create_app
 from fieldteller.settings import Settings
-from tests.support.databases import create_database_copy, create_template_database
+from tests.support.databases import POSTGRESQL_URL, PostgresqlDatabases, SqliteDatabases
 from tests.support.factories import Factory
 from tests.support.mailer import FakeMailer
 
-
-@pytest.fixture(scope="session")
-def template_database_url(tmp_path_factory):
-    with create_template_database(tmp_path_factory.mktemp("template")) as url:
-        yield url
+PUBLIC_URL = "https://testserver"
 
 
 @pytest.fixture(scope="session")
-def open_settings(template_database_url, tmp_path_factory):
+def databases(tmp_path_factory):
+    databases = (
+        PostgresqlDatabases() if POSTGRESQL_URL else SqliteDatabases(tmp_path_factory.mktemp("template"))
+    )
+    with closing(databases):
+        yield databases
+
+
+@pytest.fixture(scope="session")
+def open_settings(databases, tmp_path_factory):
     """Return a context manager that yields settings for a new, migrated database."""
 
     @contextmanager
     def open_new_settings():
         data_directory = tmp_path_factory.mktemp("data")
-        with create_database_copy(template_database_url, data_directory) as database_url:
+        with databases.open_database(data_directory) as database_url:
             yield Settings(
                 data_directory=data_directory,
                 database_url=database_url,
-                public_url="https://testserver",
+                public_url=PUBLIC_URL,
                 secret_key=secrets.token_urlsafe(48),
                 enrolment_secret=secrets.token_urlsafe(48),
             )
@@ -47,10 +52,22 @@ def mailer():
     return FakeMailer()
 
 
+@pytest.fixture(scope="session")
+def shared_app(tmp_path_factory):
+    """Shared, because FastAPI analyses each route on first use, which takes longer than most tests."""
+    settings = Settings(
+        data_directory=tmp_path_factory.mktemp("unused"), database_url=None, public_url=PUBLIC_URL
+    )
+    return create_app(settings, FakeMailer())
+
+
 @pytest.fixture
-def client(settings, mailer):
-    """An anonymous client."""
-    with TestClient(create_app(settings, mailer), base_url=settings.public_url) as test_client:
+def client(shared_app, settings, mailer):
+    """An anonymous client of the shared routes, with the state of a new application."""
+    new_state = create_app(settings, mailer).state
+    for name in new_state:
+        shared_app.state[name] = new_state[name]
+    with TestClient(shared_app, base_url=settings.public_url) as test_client:
         yield test_client
 
 
@@ -68,6 +85,12 @@ def factory(client):
 def device(factory):
     """A signed-in, enrolled agent of the default branch."""
     return factory.create_device()
+
+
+@pytest.fixture
+def supervisor(factory):
+    """A signed-in supervisor of the default branch."""
+    return factory.create_supervisor_device()
 
 
 @pytest.fixture

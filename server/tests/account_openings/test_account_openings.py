@@ -25,11 +25,6 @@ CORRECTED_FIELDS = {
 
 
 @pytest.fixture
-def supervisor(factory):
-    return factory.create_supervisor_device()
-
-
-@pytest.fixture
 def customer(factory):
     return factory.create_customer(email="first@mail.example")
 

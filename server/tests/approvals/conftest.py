@@ -4,11 +4,6 @@ from tests.support.submissions import submit_opening
 
 
 @pytest.fixture
-def supervisor(factory):
-    return factory.create_supervisor_device()
-
-
-@pytest.fixture
 def outside_supervisor(factory):
     """A supervisor of another branch, who does not cover the default one."""
     return factory.create_supervisor_device(branch=factory.create_branch())

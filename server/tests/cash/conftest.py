@@ -2,11 +2,6 @@ import pytest
 
 
 @pytest.fixture
-def supervisor(factory):
-    return factory.create_supervisor_device()
-
-
-@pytest.fixture
 def collection(device, account):
     return device.collect_cash(account, 200_00).json()
 

@@ -3,16 +3,20 @@ from fastapi.testclient import TestClient
 from structlog.contextvars import merge_contextvars
 from structlog.testing import capture_logs
 
+from fieldteller.app import create_app
 from fieldteller.middleware.request_log import RequestLogMiddleware
 
 
 @pytest.fixture
-def logged_client(client):
-    @client.app.get("/failure")
+def logged_client(settings, mailer):
+    app = create_app(settings, mailer)
+
+    @app.get("/failure")
     def raise_error():
         raise ValueError("Wanjiru")
 
-    return TestClient(RequestLogMiddleware(client.app), follow_redirects=False)
+    with TestClient(RequestLogMiddleware(app), follow_redirects=False) as client:
+        yield client
 
 
 @pytest.fixture

@@ -7,11 +7,6 @@ def transaction_id(device, account):
 
 
 @pytest.fixture
-def supervisor(factory):
-    return factory.create_supervisor_device()
-
-
-@pytest.fixture
 def other_branch_supervisor(factory):
     return factory.create_supervisor_device(branch=factory.create_branch())
 
