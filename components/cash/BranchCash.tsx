@@ -45,7 +45,7 @@ function AgentCashRow({ agent }: { agent: AgentCash }) {
       title={title}
       subtitle={describeBalance()}
       subtitleColor={heldSince && isHeldOverOneDay(heldSince, nowMs) ? colors.warning : undefined}
-      leading={<Avatar name={agentName} size={isNarrow ? 32 : 40} />}
+      leading={isNarrow ? null : <Avatar name={agentName} size={40} />}
       trailing={
         <>
           <AmountText

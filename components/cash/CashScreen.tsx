@@ -2,11 +2,11 @@ import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { radii } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 

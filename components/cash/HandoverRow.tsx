@@ -30,7 +30,7 @@ export function HandoverRow({ handover, position }: { handover: SubmissionSummar
     <ListRow
       title={day}
       subtitle={subtitle}
-      leading={<IconTile icon={icon} tone={tone} size={isNarrow ? 32 : 40} />}
+      leading={isNarrow ? null : <IconTile icon={icon} tone={tone} />}
       trailing={
         <>
           <AmountText

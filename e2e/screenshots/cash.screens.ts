@@ -64,12 +64,12 @@ test('Reversal and cash return', async ({ page, device, captureScreen }) => {
   await device.signIn(AGENT);
   await device.launchApp('/history');
   const postedCollections = device.getButton(/Posted, Collection/);
-  await postedCollections.first().click();
+  await postedCollections.nth(1).click();
   await expect(device.getButton(/Reversal requested/)).toBeVisible();
   await captureScreen('history-detail-reversal-requested');
   await device.getButton('Go back').click();
 
-  await postedCollections.nth(1).click();
+  await postedCollections.first().click();
   await device.getButton('Request reversal').click();
   await device.getButton('Wrong amount').click();
   await captureScreen('reversal-reason');

@@ -59,7 +59,7 @@ class CashSeeder:
         session.is_revoked = True
 
     def add_reversals(self) -> None:
-        """Reverse an older collection and settle its cash, and leave the latest one's reversal undecided."""
+        """Reverse an older collection and settle its cash, and leave a recent reversal undecided."""
         collections = self._list_collections()
         duplicate = [row for row in collections if (self._today - row.business_date).days >= 4][-1]
         requested_at = duplicate.created_at + DECISION_DELAY
@@ -76,7 +76,7 @@ class CashSeeder:
         request_cash_return(self._db, self._caller, cash_return)
         self._apply_timeline(cash_return.id, duplicate.reversed_at, APPROVAL)
 
-        self._request_reversal(collections[-1], "Wrong account. The cash was for the stall next door.")
+        self._request_reversal(collections[-2], "Wrong account. The cash was for the stall next door.")
 
     def add_handovers(self) -> None:
         """Hand over each past day's collections that evening. A shortfall is made up the next day."""
