@@ -34,6 +34,7 @@ from fieldteller.pin.routes import router as pin_router
 from fieldteller.receipts.app import create_receipts_app
 from fieldteller.settings import Settings
 from fieldteller.transactions.routes import router as transactions_router
+from fieldteller.transactions.service import CollectionCommitters
 from fieldteller.uploads.routes import router as uploads_router
 
 MAX_BODY_BYTE_COUNT = 1024 * 1024
@@ -81,6 +82,7 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
     app.state.context = AppContext(settings, Database(settings.get_database_url()), mailer)
     app.state.sign_in_semaphore = asyncio.Semaphore(MAX_CONCURRENT_SIGN_IN_COUNT)
     app.state.live_hub = LiveHub(app.state.context.database)
+    app.state.collection_committers = CollectionCommitters(app.state.context)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

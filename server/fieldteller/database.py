@@ -1,7 +1,7 @@
 """Database engines, and the read and write units of work that services open."""
 
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import closing, contextmanager
 from pathlib import Path
 from sqlite3 import Connection as SqliteConnection
 
@@ -13,6 +13,8 @@ CONNECT_TIMEOUT_SECONDS = 5
 POOL_SIZE = 10
 # With SQLite's default of 2 MB, a large import rewrites each index page many times.
 WRITER_CACHE_KIBIBYTE_COUNT = 64 * 1024
+# A commit runs a checkpoint only when the log reaches this size (100 MB). See `Database.run_checkpoint`.
+MAX_LOG_PAGE_COUNT = 25_000
 
 
 class Database:
@@ -29,7 +31,7 @@ class Database:
         if self.is_sqlite:
             self.read_engine = _create_sqlite_engine(url, POOL_SIZE, "BEGIN")
             self.write_engine = _create_sqlite_engine(url, 1, "BEGIN IMMEDIATE")
-            event.listen(self.write_engine, "connect", _enlarge_sqlite_cache)
+            event.listen(self.write_engine, "connect", _configure_sqlite_writer)
         else:
             self.read_engine = _create_postgresql_engine(url)
             self.write_engine = _create_postgresql_engine(url)
@@ -48,6 +50,14 @@ class Database:
         self._check_file()
         with self._create_write_session.begin() as db:
             yield db
+
+    def run_checkpoint(self) -> None:
+        """Copy SQLite's write-ahead log to the database file while writers continue.
+
+        Commits are durable in the log. Without this, a commit would wait for the whole copy.
+        """
+        with closing(self.read_engine.raw_connection()) as connection:
+            connection.cursor().execute("PRAGMA wal_checkpoint(PASSIVE)")
 
     def close(self) -> None:
         self.read_engine.dispose()
@@ -95,8 +105,9 @@ def _create_sqlite_engine(url: URL, pool_size: int, begin_statement: str) -> Eng
     return engine
 
 
-def _enlarge_sqlite_cache(connection: SqliteConnection, _record: object) -> None:
+def _configure_sqlite_writer(connection: SqliteConnection, _record: object) -> None:
     connection.execute(f"PRAGMA cache_size = -{WRITER_CACHE_KIBIBYTE_COUNT}")
+    connection.execute(f"PRAGMA wal_autocheckpoint = {MAX_LOG_PAGE_COUNT}")
 
 
 def _create_postgresql_engine(url: URL) -> Engine:

@@ -1,5 +1,6 @@
 """The production entry point: the application with the SMTP mailer and JSON logs, under Uvicorn."""
 
+import gc
 import os
 
 import structlog
@@ -27,6 +28,8 @@ def create_production_app() -> ASGIApp:
     configure_logging()
     settings = Settings()
     app = create_app(settings, SmtpMailer(settings))
+    # A full collection would otherwise traverse every module, route and model, and pause all requests.
+    gc.freeze()
     logger.info("worker_started", version=app.version, pid=os.getpid())
     return RequestLogMiddleware(app)
 

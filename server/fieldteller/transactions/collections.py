@@ -47,18 +47,20 @@ def post_collections(
     requests: Sequence[CollectionRequest],
     now: datetime,
     *,
-    required_agent_id: str | None = None,
+    required_agent_ids: Sequence[str] | None = None,
     is_from_receipt: bool = False,
 ) -> list[CollectionResult]:
     """Return one result for each request, in order.
 
     An authentic collection is stored exactly once: as posted, or as failed when a business rule
-    refuses it. With `required_agent_id`, a collection that another agent signed is not authentic.
+    refuses it. `required_agent_ids` holds an agent for each request, and a collection that another
+    agent signed is then not authentic.
     """
     lookups = load_collection_lookups(db, requests)
     changes = _PendingChanges()
     results = []
-    for request in requests:
+    for index, request in enumerate(requests):
+        required_agent_id = required_agent_ids[index] if required_agent_ids else None
         if error_code := _find_request_error(settings, request, lookups, required_agent_id):
             results.append(CollectionResult(id=request.id, transaction=None, error_code=error_code))
             continue

@@ -30,10 +30,13 @@ def create_visibility_condition(agent: Profile) -> ColumnElement[bool]:
 
 def create_scope_condition(agent: Profile, filters: TransactionFilter) -> ColumnElement[bool]:
     if filters.scope != "branch" and filters.agent_id in (None, agent.id):
-        return Transaction.agent_id == agent.id
-    if agent.role != AgentRole.SUPERVISOR:
+        condition = Transaction.agent_id == agent.id
+    elif agent.role == AgentRole.SUPERVISOR:
+        condition = Transaction.branch_id == agent.branch_id
+    else:
         raise ApiError(ErrorCode.FORBIDDEN, f"agent {agent.id} may list only their own transactions")
-    return Transaction.branch_id == agent.branch_id
+    # `IS true` cannot use an index, so the database starts from the accounts' few transactions.
+    return condition.is_(True) if filters.customer_id or filters.account_id else condition
 
 
 def create_filter_conditions(filters: TransactionFilter) -> list[ColumnElement[bool]]:
@@ -60,5 +63,10 @@ def create_filter_conditions(filters: TransactionFilter) -> list[ColumnElement[b
 
 
 def _match_accounts(account_condition: ColumnElement[bool]) -> ColumnElement[bool]:
+    """A list of ids can be tested inside a history index, which does not hold the account columns."""
     account_ids = select(Account.id).where(account_condition).correlate(None)
-    return or_(Transaction.to_account_id.in_(account_ids), Transaction.from_account_id.in_(account_ids))
+    credits, debits = (
+        select(Transaction.id).where(column.in_(account_ids)).correlate(None)
+        for column in (Transaction.to_account_id, Transaction.from_account_id)
+    )
+    return Transaction.id.in_(credits.union_all(debits))

@@ -36,7 +36,7 @@ class Transaction(Base):
     __tablename__ = "transactions"
     __table_args__ = (
         Index("ix_transactions_agent_history", "agent_id", *_HISTORY_INDEX_COLUMNS),
-        Index("ix_transactions_branch_history", "branch_id", *_HISTORY_INDEX_COLUMNS),
+        Index("ix_transactions_branch_history", "branch_id", *_HISTORY_INDEX_COLUMNS, "agent_id"),
         Index("ix_transactions_bank_history", *_HISTORY_INDEX_COLUMNS),
         Index(None, "reversed_at", "id", sqlite_where=_IS_REVERSED, postgresql_where=_IS_REVERSED),
         Index(

@@ -1,6 +1,8 @@
 """Reads transactions for History, receipts and Home's totals."""
 
-from sqlalchemy import ColumnElement, func, select
+from collections.abc import Sequence
+
+from sqlalchemy import ColumnElement, bindparam, func, select
 from sqlalchemy.orm import Session, aliased
 
 from fieldteller.agents.models import Agent
@@ -40,6 +42,7 @@ SELECT_TRANSACTIONS = (
     .join(_to_customer, _to_customer.id == _to_account.customer_id)
     .outerjoin(_from_account, _from_account.id == Transaction.from_account_id)
 )
+_SELECT_BY_IDS = SELECT_TRANSACTIONS.where(Transaction.id.in_(bindparam("ids", expanding=True)))
 
 
 def create_receipt_code(row: TransactionRow) -> str:
@@ -72,6 +75,11 @@ def get_transaction(
     if transaction is None:
         raise NotFoundError("transaction", transaction_id)
     return transaction
+
+
+def get_transactions_by_id(db: Session, transaction_ids: Sequence[str]) -> dict[str, schemas.Transaction]:
+    rows = db.connection().execute(_SELECT_BY_IDS, {"ids": transaction_ids}).all()
+    return {row.id: convert_to_schema(row._asdict()) for row in rows}
 
 
 def get_visible_transaction(db: Session, agent: Profile, transaction_id: str) -> schemas.Transaction:

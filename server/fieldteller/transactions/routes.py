@@ -1,6 +1,7 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends, Query, Request
+from fastapi.concurrency import run_in_threadpool
 
 from fieldteller.auth.dependencies import CurrentAgent
 from fieldteller.clock import get_utc_now
@@ -19,21 +20,34 @@ from fieldteller.transactions.schemas import (
     TransactionSummaryQuery,
     TransferCheck,
     TransferFields,
+    TransferRequest,
 )
 
 router = APIRouter(tags=["transactions"])
 
 
+async def get_committers(request: Request) -> service.CollectionCommitters:
+    committers: service.CollectionCommitters = request.app.state.collection_committers
+    return committers
+
+
+Committers = Annotated[service.CollectionCommitters, Depends(get_committers)]
+
+
 @router.post("/transactions", status_code=201, responses={422: {"model": RefusedTransactionBody}})
-def post_transaction(context: Context, caller: CurrentAgent, request: TransactionRequest) -> Transaction:
+async def post_transaction(
+    context: Context, committers: Committers, caller: CurrentAgent, request: TransactionRequest
+) -> Transaction:
     """Post a collection or transfer. `id` is the idempotency key: a replay returns the stored result."""
-    return service.post_transaction(context, caller, request)
+    if isinstance(request, TransferRequest):
+        return await run_in_threadpool(service.commit_transfer, context, caller, request)
+    return await committers.post_collection(caller.id, request)
 
 
 @router.post("/transactions/batch")
-def post_batch(context: Context, batch: BatchRequest) -> BatchResponse:
+async def post_batch(committers: Committers, batch: BatchRequest) -> BatchResponse:
     """Post queued collections. Each item's signature authorises it, so the route needs no token."""
-    return BatchResponse(items=service.post_batch(context, batch))
+    return BatchResponse(items=await committers.post_batch(batch))
 
 
 @router.post("/transfers/check")

@@ -737,6 +737,7 @@ def upgrade() -> None:
                 "status",
                 "reversed_at",
                 "amount_minor",
+                "agent_id",
             ],
             unique=False,
         )
