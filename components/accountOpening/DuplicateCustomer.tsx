@@ -6,13 +6,13 @@ import { describeCustomer } from '@/lib/customers/accounts';
 export function DuplicateCustomer({ customer }: { customer: CustomerSummary }) {
   return (
     <>
-      <SelectedCustomerCard customer={customer} subtitle={describeCustomer(customer)} />
       <Banner
         tone="warning"
         icon="people-outline"
         title="Already a customer."
         message="Continue to open an account for them. If this is someone else, check the number."
       />
+      <SelectedCustomerCard customer={customer} subtitle={describeCustomer(customer)} />
     </>
   );
 }

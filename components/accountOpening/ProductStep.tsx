@@ -1,5 +1,6 @@
 import { useController, useWatch } from 'react-hook-form';
 
+import { PRODUCT_ICONS } from '@/components/customers/productIcons';
 import { StepScreen } from '@/components/forms/StepScreen';
 import { PermissionNotice } from '@/components/photos/PermissionNotice';
 import { PhotoField } from '@/components/photos/PhotoField';
@@ -15,14 +16,19 @@ const PRODUCT_OPTIONS: Option<Schemas['Product']>[] = [
     value: 'savings',
     label: getProductLabel('savings'),
     description: 'For putting money aside',
-    icon: 'leaf',
+    icon: PRODUCT_ICONS.savings,
   },
-  { value: 'current', label: getProductLabel('current'), description: 'For everyday payments', icon: 'card' },
+  {
+    value: 'current',
+    label: getProductLabel('current'),
+    description: 'For everyday payments',
+    icon: PRODUCT_ICONS.current,
+  },
   {
     value: 'business',
     label: getProductLabel('business'),
     description: 'For a shop’s takings',
-    icon: 'briefcase',
+    icon: PRODUCT_ICONS.business,
   },
 ];
 

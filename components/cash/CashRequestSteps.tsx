@@ -9,6 +9,7 @@ import { getKindView } from '@/components/submissions/kinds';
 import { SubmissionStatusPill } from '@/components/submissions/StatusPill';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -43,7 +44,7 @@ function SentStep({ result, onDone }: { result: CashRequestResult; onDone(): voi
   return (
     <Screen contentStyle={styles.sent} footer={<Button label="Done" onPress={onDone} />}>
       <ResultHeader
-        icon="checkmark"
+        icon="checkmark-circle"
         title={isHandover ? 'Handover declared' : 'Sent for approval'}
         subtitle={
           isHandover
@@ -66,7 +67,10 @@ function SentStep({ result, onDone }: { result: CashRequestResult; onDone(): voi
         {'amountMinor' in submission ? (
           <DetailRow label="Amount" value={formatMoney(submission.amountMinor)} />
         ) : null}
-        <DetailRow label="Status" value={<SubmissionStatusPill status={submission.status} />} />
+        <DetailRow
+          label="Status"
+          value={<SubmissionStatusPill status={submission.status} kind={submission.kind} />}
+        />
       </ListGroup>
       <Button
         variant="link"
@@ -108,7 +112,12 @@ function CurrentStep({ flow, title, stepLabel, action, children }: CashRequestSt
         action && (
           <>
             <OfflineBanner message="Reconnect to send this." />
-            <Button {...action} isDisabled={action.isDisabled || !isOnline} />
+            <ButtonRow weights={[1, 2]}>
+              {step.name === 'confirm' ? (
+                <Button label="Back" variant="secondary" onPress={navigation.goBack} />
+              ) : null}
+              <Button {...action} isDisabled={action.isDisabled || !isOnline} />
+            </ButtonRow>
           </>
         )
       }

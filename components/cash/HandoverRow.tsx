@@ -10,11 +10,12 @@ import { colors } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useScreenSize } from '@/hooks/useScreenSize';
 import type { SubmissionStatus, SubmissionSummary } from '@/lib/api/submissions';
+import { HANDOVER_STATUS_LABELS } from '@/lib/submissions/labels';
 
 export const HANDOVER_STATUSES: Record<SubmissionStatus, Required<ReceiptStatus>> = {
-  submitted: { label: 'Declared', tone: 'info', icon: 'time' },
-  approved: { label: 'Received', tone: 'success', icon: 'checkmark-circle' },
-  rejected: { label: 'Rejected', tone: 'danger', icon: 'close-circle' },
+  submitted: { label: HANDOVER_STATUS_LABELS.submitted, tone: 'info', icon: 'time' },
+  approved: { label: HANDOVER_STATUS_LABELS.approved, tone: 'success', icon: 'checkmark-circle' },
+  rejected: { label: HANDOVER_STATUS_LABELS.rejected, tone: 'danger', icon: 'close-circle' },
 };
 
 export function HandoverRow({ handover, position }: { handover: SubmissionSummary; position?: RowPosition }) {

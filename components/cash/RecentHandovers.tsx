@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { HandoverRow } from '@/components/cash/HandoverRow';
+import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { QueryState } from '@/components/ui/QueryState';
@@ -51,7 +52,9 @@ export function PastHandovers({ agentId }: { agentId: string }) {
       <QueryState isCompact query={pages} errorTitle="Handovers could not be loaded">
         {() =>
           decided.length === 0 ? (
-            <NoHandovers isCompact />
+            <Card>
+              <NoHandovers isCompact />
+            </Card>
           ) : (
             <ListGroup>
               {decided.slice(0, RECENT_HANDOVER_COUNT).map((handover) => (

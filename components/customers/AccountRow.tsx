@@ -1,5 +1,5 @@
+import { PRODUCT_ICONS } from '@/components/customers/productIcons';
 import { AmountText } from '@/components/ui/AmountText';
-import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
@@ -13,12 +13,6 @@ interface AccountRowProps {
   /** Ignored for a frozen account. */
   onPress?(): void;
 }
-
-const PRODUCT_ICONS: Record<AccountSummary['product'], IconName> = {
-  savings: 'wallet',
-  current: 'card',
-  business: 'briefcase',
-};
 
 export function AccountRow({ account, balanceMinor, onPress }: AccountRowProps) {
   const { isNarrow } = useScreenSize();

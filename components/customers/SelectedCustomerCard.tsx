@@ -17,13 +17,14 @@ interface SelectedCustomerCardProps {
 }
 
 export function SelectedCustomerCard({ customer, account, subtitle, onChange }: SelectedCustomerCardProps) {
-  const { isNarrow } = useScreenSize();
+  const { isNarrow, isShort } = useScreenSize();
   const defaultSubtitle = account ? formatAccountLabel(account) : formatPhoneNumber(customer.phone ?? '');
 
   return (
     <ListGroup>
       <ListRow
         title={customer.fullName}
+        maxTitleLineCount={isShort ? 1 : 2}
         subtitle={subtitle ?? defaultSubtitle}
         leading={isNarrow ? null : <Avatar name={customer.fullName} />}
         trailing={

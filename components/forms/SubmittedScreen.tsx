@@ -35,7 +35,7 @@ export function SubmittedScreen({ stepper, subtitle, children, nextAction }: Sub
         </>
       }
     >
-      <ResultHeader icon="checkmark" title="Sent for approval" subtitle={subtitle} />
+      <ResultHeader icon="checkmark-circle" title="Sent for approval" subtitle={subtitle} />
       {outcome === 'submittedEarlier' ? (
         <Banner
           tone="warning"

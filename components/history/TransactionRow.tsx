@@ -12,7 +12,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useScreenSize } from '@/hooks/useScreenSize';
 import { getFailureMessage } from '@/lib/api/errorMessages';
 import type { Transaction } from '@/lib/api/types';
-import { maskAccountNumber } from '@/lib/formatting';
+import { maskAccountNumber, NO_BREAK_SPACE } from '@/lib/formatting';
 import { getDisplayStatus, STATUS_LABELS } from '@/lib/transactions/status';
 
 interface TransactionRowProps {
@@ -51,14 +51,17 @@ export const TransactionRow = memo(function TransactionRow({
 
   const status = getDisplayStatus(transaction);
   const time = hasDate && businessDate !== getToday() ? formatDayAndTime(createdAt) : formatTime(createdAt);
-  const subtitleLines = [getDescription(transaction, time), ...(isOwn ? [] : [`By ${agentName}`])];
+  const subtitleLines = [
+    getDescription(transaction, time.replaceAll(' ', NO_BREAK_SPACE)),
+    ...(isOwn ? [] : [`By ${agentName}`]),
+  ];
 
   return (
     <ListRow
       title={customerName}
       subtitle={subtitleLines.join('\n')}
       subtitleColor={status === 'failed' ? colors.danger : undefined}
-      leading={<IconTile {...getIcon(transaction)} size={isNarrow ? 32 : 40} />}
+      leading={isNarrow ? null : <IconTile {...getIcon(transaction)} />}
       trailing={
         <>
           <AmountText

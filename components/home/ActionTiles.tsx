@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { APPROVALS, filterDestinations, TILE_DESTINATIONS } from '@/components/home/destinations';
+import { APPROVALS, listTileDestinations } from '@/components/home/destinations';
 import { Badge } from '@/components/ui/Badge';
 import { cardStyles } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
@@ -20,7 +20,7 @@ export function ActionTiles() {
 
   return (
     <View style={[styles.grid, isNarrow && styles.narrowGrid]}>
-      {filterDestinations(TILE_DESTINATIONS, role).map((destination) => {
+      {listTileDestinations(role).map((destination) => {
         const { label, icon, href } = destination;
         const badgeCount = destination === APPROVALS ? approvalCount : 0;
         return (

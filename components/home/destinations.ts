@@ -19,23 +19,28 @@ export const APPROVALS: Destination = {
   isSupervisorOnly: true,
 };
 
+const CASH_HANDOVER: Destination = { label: 'Cash handover', icon: 'wallet', href: '/cash' };
+
 export const HOME: Destination = { label: 'Home', icon: 'home', href: '/' };
 
-export const TILE_DESTINATIONS: Destination[] = [
+const COMMON_TILE_DESTINATIONS: Destination[] = [
   { label: 'Transfer', icon: 'swap-horizontal', href: '/transfer' },
   { label: 'Open account', icon: 'person-add', href: '/open-account' },
   { label: 'Onboard merchant', icon: 'storefront', href: '/onboard-merchant' },
   { label: 'Loan application', icon: 'document-text', href: '/loan-application' },
   HISTORY,
-  APPROVALS,
 ];
+
+export function listTileDestinations(role: Profile['role']): Destination[] {
+  return [...COMMON_TILE_DESTINATIONS, role === 'supervisor' ? APPROVALS : CASH_HANDOVER];
+}
 
 export const MENU_DESTINATIONS: Destination[] = [
   HOME,
   { label: 'Customers', icon: 'people', href: '/customers' },
   HISTORY,
   { label: 'My submissions', icon: 'file-tray-full', href: '/submissions' },
-  { label: 'Cash handover', icon: 'wallet', href: '/cash' },
+  CASH_HANDOVER,
   APPROVALS,
   { label: 'Branch cash', icon: 'business', href: '/branch-cash', isSupervisorOnly: true },
   { label: 'Settings', icon: 'settings', href: '/settings' },

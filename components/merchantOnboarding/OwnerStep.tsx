@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useController } from 'react-hook-form';
 
 import { CustomerPicker } from '@/components/customers/CustomerPicker';
+import { PRODUCT_ICONS } from '@/components/customers/productIcons';
 import { SelectedCustomerCard } from '@/components/customers/SelectedCustomerCard';
 import { RemedyCard } from '@/components/forms/RemedyCard';
 import { StepScreen } from '@/components/forms/StepScreen';
@@ -21,7 +22,7 @@ function createAccountOption(account: AccountSummary): Option<string> {
     value: account.accountNumber,
     label: formatAccountLabel(account),
     description: isFrozen ? 'Frozen' : undefined,
-    icon: 'wallet',
+    icon: PRODUCT_ICONS[account.product],
     isDisabled: isFrozen,
   };
 }

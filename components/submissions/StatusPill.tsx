@@ -1,7 +1,7 @@
 import { Pill } from '@/components/ui/Pill';
 import type { Tone } from '@/constants/theme';
-import type { SubmissionStatus } from '@/lib/api/submissions';
-import { SUBMISSION_STATUS_LABELS } from '@/lib/submissions/labels';
+import type { SubmissionKind, SubmissionStatus } from '@/lib/api/submissions';
+import { getStatusLabel } from '@/lib/submissions/labels';
 
 export const STATUS_TONES: Record<SubmissionStatus, Tone> = {
   submitted: 'info',
@@ -9,6 +9,6 @@ export const STATUS_TONES: Record<SubmissionStatus, Tone> = {
   rejected: 'danger',
 };
 
-export function SubmissionStatusPill({ status }: { status: SubmissionStatus }) {
-  return <Pill label={SUBMISSION_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
+export function SubmissionStatusPill({ status, kind }: { status: SubmissionStatus; kind?: SubmissionKind }) {
+  return <Pill label={getStatusLabel(status, kind)} tone={STATUS_TONES[status]} />;
 }

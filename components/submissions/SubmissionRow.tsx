@@ -8,7 +8,7 @@ import { ListRow, type RowPosition } from '@/components/ui/ListRow';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useScreenSize } from '@/hooks/useScreenSize';
 import type { SubmissionSummary } from '@/lib/api/submissions';
-import { SUBMISSION_STATUS_LABELS } from '@/lib/submissions/labels';
+import { getStatusLabel } from '@/lib/submissions/labels';
 
 interface SubmissionRowProps {
   submission: Pick<SubmissionSummary, 'kind' | 'status' | 'title' | 'amountMinor'>;
@@ -26,22 +26,17 @@ export function SubmissionRow({ submission, description, marker, position, onPre
   const { kind, status, title, amountMinor } = submission;
   const { icon, shortLabel } = getKindView(kind);
   const subtitle = `${shortLabel} · ${description}`;
-  const labelParts = [
-    title,
-    amountMinor && formatMoney(amountMinor),
-    SUBMISSION_STATUS_LABELS[status],
-    subtitle,
-  ];
+  const labelParts = [title, amountMinor && formatMoney(amountMinor), getStatusLabel(status, kind), subtitle];
 
   return (
     <ListRow
       title={title}
       subtitle={subtitle}
-      leading={<IconTile icon={icon} size={isNarrow ? 32 : 40} />}
+      leading={isNarrow ? null : <IconTile icon={icon} />}
       trailing={
         <>
           {amountMinor ? <AmountText amountMinor={amountMinor} hasCurrency={false} /> : null}
-          {marker ?? <SubmissionStatusPill status={status} />}
+          {marker ?? <SubmissionStatusPill status={status} kind={kind} />}
         </>
       }
       position={position}

@@ -18,7 +18,7 @@ interface SubmissionScreenProps {
 export function SubmissionScreen({ submission, footer, children }: SubmissionScreenProps) {
   const queryClient = useQueryClient();
   const { hasLargeText } = useScreenSize();
-  const statusPill = submission && <SubmissionStatusPill status={submission.status} />;
+  const statusPill = submission && <SubmissionStatusPill status={submission.status} kind={submission.kind} />;
   return (
     <Screen
       title={submission ? getKindView(submission.kind).title : 'Submission'}

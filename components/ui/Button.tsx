@@ -71,6 +71,7 @@ export function Button({
           { backgroundColor: palette.fill },
           isSmall && styles.small,
           variant === 'link' && styles.link,
+          variant === 'link' && isSmall && styles.trailingLink,
         ]}
       >
         {isLoading ? <ActivityIndicator aria-hidden color={palette.text} /> : null}
@@ -99,5 +100,7 @@ const styles = StyleSheet.create({
   },
   small: { minHeight: sizes.touchTarget },
   link: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, paddingHorizontal: 0 },
+  // A small link ends a row, so a label narrower than the touch target keeps to the row's edge.
+  trailingLink: { justifyContent: 'flex-end' },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -13,6 +13,7 @@ export interface ListRowProps {
   title: string;
   subtitle?: string;
   titleColor?: string;
+  maxTitleLineCount?: number;
   subtitleColor?: string;
   leading?: ReactNode;
   /** Stacked and right-aligned, such as an amount above a pill. */
@@ -37,6 +38,7 @@ export function ListRow({
   title,
   subtitle,
   titleColor,
+  maxTitleLineCount,
   subtitleColor = colors.secondary,
   leading,
   trailing,
@@ -51,18 +53,24 @@ export function ListRow({
   const content = (
     <>
       {hasShortLines ? null : leading}
-      <View style={styles.text}>
-        <Text variant="strong" color={isDisabled ? colors.secondary : titleColor}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="small" color={subtitleColor}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <Text
+            variant="strong"
+            color={isDisabled ? colors.secondary : titleColor}
+            numberOfLines={maxTitleLineCount}
+          >
+            {title}
           </Text>
-        ) : null}
-        {trailing && hasLargeText ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
+          {subtitle ? (
+            <Text variant="small" color={subtitleColor}>
+              {subtitle}
+            </Text>
+          ) : null}
+          {trailing && hasLargeText ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
+        </View>
+        {trailing && !hasLargeText ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-      {trailing && !hasLargeText ? <View style={styles.trailing}>{trailing}</View> : null}
       {hasChevron && !isDisabled && !hasLargeText ? (
         <Icon name="chevron-forward" size={18} color={colors.secondary} />
       ) : null}
@@ -103,8 +111,17 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 11,
   },
-  text: { flex: 1, gap: 1 },
-  trailing: { alignItems: 'flex-end', gap: 2 },
+  // `trailing` moves to its own line when it would leave the text less than its `flexBasis`.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  text: { flexBasis: 120, flexGrow: 1, flexShrink: 1, gap: 1 },
+  trailing: { marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
   stackedTrailing: { alignItems: 'flex-start', gap: spacing.xs },
   cardPart: {
     borderWidth: 1,

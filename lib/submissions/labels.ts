@@ -1,4 +1,4 @@
-import type { SubmissionStatus } from '@/lib/api/submissions';
+import type { SubmissionKind, SubmissionStatus } from '@/lib/api/submissions';
 import type { Schemas } from '@/lib/api/types';
 
 export const SUBMISSION_STATUS_LABELS: Record<SubmissionStatus, string> = {
@@ -6,6 +6,16 @@ export const SUBMISSION_STATUS_LABELS: Record<SubmissionStatus, string> = {
   approved: 'Approved',
   rejected: 'Rejected',
 };
+
+export const HANDOVER_STATUS_LABELS: Record<SubmissionStatus, string> = {
+  submitted: 'Declared',
+  approved: 'Received',
+  rejected: 'Rejected',
+};
+
+export function getStatusLabel(status: SubmissionStatus, kind?: SubmissionKind): string {
+  return (kind === 'handover' ? HANDOVER_STATUS_LABELS : SUBMISSION_STATUS_LABELS)[status];
+}
 
 export const ID_TYPE_LABELS: Record<Schemas['IdType'], string> = {
   national_id: 'National ID',
