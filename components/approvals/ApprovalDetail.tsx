@@ -36,7 +36,11 @@ export function ApprovalDetail({ flow }: { flow: DecisionFlow }) {
       {flow.isFinished && approval?.submission.decidedBy !== agent.id ? (
         <Banner title="Another supervisor decided first." message="Your decision was not recorded." />
       ) : null}
-      <QueryState query={flow.query} skeleton={<SubmissionSkeleton />}>
+      <QueryState
+        query={flow.query}
+        skeleton={<SubmissionSkeleton />}
+        errorTitle="This submission could not be loaded"
+      >
         {({ submission }) => (
           <SubmissionOverview
             submission={submission}

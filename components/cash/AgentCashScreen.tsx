@@ -36,7 +36,7 @@ function HandoverButton({ position, rejected }: { position: CashPosition; reject
   function getDisabledReason(): string | null {
     if (openHandoverId) return 'Give the declared cash to a supervisor to count.';
     if (cashOnHandMinor <= 0) return 'There is no cash to hand over.';
-    return isOnline ? null : 'Connection needed to hand over cash.';
+    return isOnline ? null : 'Reconnect to hand over cash.';
   }
 
   if (openHandoverId && !isOwn) {

@@ -59,7 +59,7 @@ export function CashReturnRequest({ transactionId, agentId }: { transactionId: s
     const currentQuery = query.isFetching || query.isError ? { ...query, data: undefined } : query;
     return (
       <CashRequestSteps {...stepProps}>
-        <QueryState query={currentQuery}>
+        <QueryState query={currentQuery} errorTitle="This collection could not be loaded">
           {() => (
             <EmptyState
               icon="checkmark-done"

@@ -44,8 +44,9 @@ export function CashScreen<Data>({ query, children, ...screenProps }: CashScreen
         <Banner
           tone="warning"
           icon="cloud-offline-outline"
+          title={isOnline ? undefined : 'You are offline.'}
           message="These figures may be out of date."
-          action={isOnline ? { label: 'Try again', onPress: () => void refreshCash() } : undefined}
+          action={isOnline ? { label: 'Retry', onPress: () => void refreshCash() } : undefined}
         />
       ) : null}
       <QueryState query={query} skeleton={<CashSkeleton />} errorTitle="The cash figures could not be loaded">

@@ -72,7 +72,9 @@ export function HandoverRequest({ agentId, countedMinor }: HandoverRequestProps)
   if (!position || position.openHandoverId || position.cashOnHandMinor <= 0) {
     return (
       <CashRequestSteps {...stepProps}>
-        <QueryState query={query}>{(loaded) => <NoHandoverPossible position={loaded} />}</QueryState>
+        <QueryState query={query} errorTitle="The cash figures could not be loaded">
+          {(loaded) => <NoHandoverPossible position={loaded} />}
+        </QueryState>
       </CashRequestSteps>
     );
   }

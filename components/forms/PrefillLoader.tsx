@@ -15,7 +15,9 @@ export function PrefillLoader<Prefill>({ title, query, children }: PrefillLoader
   if (query.data !== undefined) return children(query.data);
   return (
     <Screen title={title}>
-      <QueryState query={query}>{children}</QueryState>
+      <QueryState query={query} errorTitle="This form could not be loaded">
+        {children}
+      </QueryState>
     </Screen>
   );
 }

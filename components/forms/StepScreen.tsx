@@ -51,7 +51,7 @@ function StepFooter({ stepper, blockedReason }: Pick<StepScreenProps, 'stepper' 
       <Button
         label={getButtonLabel(stepper)}
         isLoading={submission.isPending}
-        disabledReason={isReview && !isOnline ? 'Connect to submit.' : blockedReason}
+        disabledReason={isReview && !isOnline ? 'Reconnect to submit.' : blockedReason}
         onPress={stepper.completeStep}
       />
     </>

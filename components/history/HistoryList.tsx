@@ -44,7 +44,7 @@ function ListFooter({ list }: { list: TransactionList }) {
         <Banner
           tone="warning"
           message="Older transactions could not be loaded."
-          action={{ label: 'Try again', onPress: list.loadNextPage }}
+          action={{ label: 'Retry', onPress: list.loadNextPage }}
         />
       ) : (
         <SkeletonList rowCount={2} />

@@ -21,7 +21,7 @@ export function HistoryNotices({ history }: { history: History }) {
         <Banner
           tone="warning"
           icon={isUnreachable ? 'cloud-offline-outline' : undefined}
-          title={isUnreachable ? 'No connection.' : 'History could not be updated.'}
+          title={isUnreachable ? 'You are offline.' : 'History could not be updated.'}
           message="Showing what is on this phone."
           action={isOnline ? { label: 'Retry', onPress: history.refresh } : undefined}
         />

@@ -56,7 +56,7 @@ export function CustomerBusiness({ customerId }: { customerId: string }) {
   return (
     <>
       <SectionHeader title="Merchants and loans" />
-      <QueryState isCompact query={query}>
+      <QueryState isCompact query={query} errorTitle="Merchants and loans could not be loaded">
         {(business) => <BusinessRows business={business} />}
       </QueryState>
     </>

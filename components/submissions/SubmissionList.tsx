@@ -25,7 +25,7 @@ function StaleListNotice({ pages }: { pages: SubmissionPages }) {
         tone="warning"
         icon="cloud-offline-outline"
         message="This list may be out of date."
-        action={{ label: 'Try again', onPress: () => void pages.refetch() }}
+        action={{ label: 'Retry', onPress: () => void pages.refetch() }}
       />
     </View>
   );
@@ -39,7 +39,7 @@ function NextPageState({ pages }: { pages: SubmissionPages }) {
         <Banner
           tone="warning"
           message="The rest of the list could not be loaded."
-          action={{ label: 'Try again', onPress: () => void pages.fetchNextPage() }}
+          action={{ label: 'Retry', onPress: () => void pages.fetchNextPage() }}
         />
       ) : (
         <SkeletonList rowCount={2} />
@@ -61,7 +61,9 @@ export function SubmissionList({ pages, emptyState, renderRow }: SubmissionListP
         contentContainerStyle={[styles.content, styles.placeholder]}
       >
         <StaleListNotice pages={pages} />
-        <QueryState query={pages}>{() => emptyState}</QueryState>
+        <QueryState query={pages} errorTitle="This list could not be loaded">
+          {() => emptyState}
+        </QueryState>
       </ScrollView>
     );
   }

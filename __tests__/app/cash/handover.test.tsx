@@ -103,8 +103,8 @@ describe('figures', () => {
 
     act(() => adapters.connectivity.setIsOnline(false));
 
-    expect(screen.getByText('These figures may be out of date.')).toBeOnTheScreen();
-    expect(screen.getByText('Connection needed to hand over cash.')).toBeOnTheScreen();
+    expect(screen.getByText('You are offline. These figures may be out of date.')).toBeOnTheScreen();
+    expect(screen.getByText('Reconnect to hand over cash.')).toBeOnTheScreen();
   });
 });
 

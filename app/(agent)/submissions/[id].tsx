@@ -19,7 +19,11 @@ export default function OwnSubmissionScreen() {
       {query.data?.status === 'submitted' ? (
         <Banner icon="time-outline" message="Waiting for a supervisor’s decision." />
       ) : null}
-      <QueryState query={query} skeleton={<SubmissionSkeleton />}>
+      <QueryState
+        query={query}
+        skeleton={<SubmissionSkeleton />}
+        errorTitle="This submission could not be loaded"
+      >
         {(submission) => (
           <SubmissionOverview
             submission={submission}

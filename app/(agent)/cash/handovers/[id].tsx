@@ -24,7 +24,7 @@ export default function HandoverReceiptScreen() {
 
   return (
     <Screen title="Handover receipt" footer={query.data && footer}>
-      <QueryState query={query} skeleton={<ReceiptSkeleton />}>
+      <QueryState query={query} skeleton={<ReceiptSkeleton />} errorTitle="This receipt could not be loaded">
         {(handover) => <HandoverReceipt ref={receiptRef} handover={handover} />}
       </QueryState>
     </Screen>
