@@ -32,7 +32,7 @@ footer {
   width: 44px;
   height: 44px;
   margin-right: 12px;
-  padding: 2px;
+  box-shadow: 0 0 0 2px var(--card);
   background: var(--card);
   color: var(--brand);
   font-size: 20px;

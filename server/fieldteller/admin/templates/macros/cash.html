@@ -37,7 +37,7 @@
 {% endmacro %}
 
 {% macro handovers_card(handovers) %}
-{% set styles = {"submitted": ("Waiting to be counted", "time", "warning"), "approved": ("Handed over", "checkmark", "success"), "rejected": ("Rejected", "alert", "danger")} %}
+{% set styles = {"submitted": ("Waiting to be counted", "time", "info"), "approved": ("Received", "checkmark", "success"), "rejected": ("Rejected", "alert", "danger")} %}
 <section class="card">
   {{ ui.card_header("Latest handovers") }}
   {% if handovers %}

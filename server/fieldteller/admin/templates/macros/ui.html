@@ -121,7 +121,7 @@
 {% endif %}
 {% endmacro %}
 
-{% macro account_pill(account) %}{{ pill(account.status | label, "info" if account.status == "frozen" else "success") }}{% endmacro %}
+{% macro account_pill(account) %}{{ pill(account.status | label, "danger" if account.status == "frozen" else "success") }}{% endmacro %}
 
 {# `total` is none when nothing was collected. #}
 {% macro optional_amount(total) %}
