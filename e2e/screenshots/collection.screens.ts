@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { test } from '../support/fixtures';
 import { AGENT, findLogin } from '../support/logins';
@@ -10,22 +10,11 @@ import {
   findCustomer,
   PAYER_NAME,
 } from '../support/payments';
+import { replaceInResponses } from '../support/responses';
 
 const PIN = AGENT.pin!;
 const OTHER_BRANCH_AGENT = findLogin(({ name }) => name === 'Omar Said');
 const LONG_NAME = 'Alexandria Wanjiru Nyambura Featherstonehaugh-Oyelaran Mwita';
-
-async function replaceInResponses(
-  page: Page,
-  urlGlob: string,
-  text: string,
-  replacement: string,
-): Promise<void> {
-  await page.route(urlGlob, async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, body: (await response.text()).replaceAll(text, replacement) });
-  });
-}
 
 test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
 
@@ -73,7 +62,7 @@ test('collection with a long name and the largest amount', async ({
   server,
   captureScreen,
 }) => {
-  await replaceInResponses(page, `${server.url}/{customers,transactions}{*,/*}`, PAYER_NAME, LONG_NAME);
+  await replaceInResponses(page, `${server.url}/{customers,transactions}{*,/*}`, { [PAYER_NAME]: LONG_NAME });
   await device.signInAndEnrol(AGENT);
   await device.getButton('Collect cash').click();
   await chooseCustomer(device, LONG_NAME);
@@ -92,7 +81,7 @@ test('collection with a long name and the largest amount', async ({
 });
 
 test('refused collection', async ({ page, device, server, signInToApi, captureScreen }) => {
-  await replaceInResponses(page, `${server.url}/customers{*,/*}`, '"frozen"', '"active"');
+  await replaceInResponses(page, `${server.url}/customers{*,/*}`, { '"frozen"': '"active"' });
   await device.signIn(AGENT);
   await collectCash(device, PIN, '900', 'Lydia Chebet');
   await expect(device.getText('The bank refused this')).toBeVisible();
