@@ -60,8 +60,9 @@ def format_account_number(account_number: str) -> str:
 
 
 def format_phone_number(digits: str) -> str:
-    """Group in threes from the right. A single leading digit joins the first group."""
-    return re.sub(r"(?<=\d\d)(?=(\d{3})+$)", NO_BREAK_SPACE, digits)
+    """Restore a country code's plus sign and group in threes from the right, as the app does."""
+    dialled_number = re.sub(r"^00(?=[1-9])|^(?=[1-9]\d{11,}$)", "+", digits)
+    return re.sub(r"(?<=\d\d)(?=(\d{3})+$)", NO_BREAK_SPACE, dialled_number)
 
 
 def get_initials(name: str) -> str:
