@@ -14,7 +14,11 @@ interface PrefillScreenProps {
 export function PrefillScreen({ type, error, onRetry }: PrefillScreenProps) {
   return (
     <Screen title={PAYMENT_TITLES[type]}>
-      {error ? <ErrorState error={error} onRetry={onRetry} /> : <SkeletonList rowCount={2} />}
+      {error ? (
+        <ErrorState error={error} title="The customer’s details could not be loaded" onRetry={onRetry} />
+      ) : (
+        <SkeletonList rowCount={2} />
+      )}
     </Screen>
   );
 }

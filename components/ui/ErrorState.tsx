@@ -1,7 +1,7 @@
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getErrorMessage } from '@/lib/api/errorMessages';
-import { isConnectionError } from '@/lib/api/errors';
+import { hasErrorCode, isConnectionError } from '@/lib/api/errors';
 
 interface ErrorStateProps {
   error: unknown;
@@ -28,5 +28,6 @@ export function ErrorState({
     : ({ icon: 'alert-circle-outline', tone: 'danger', title, message: getErrorMessage(error) } as const);
   useAnnouncement(description.title);
 
-  return <EmptyState {...description} action={{ label: 'Retry', onPress: onRetry }} isCompact={isCompact} />;
+  const action = hasErrorCode(error, 'forbidden') ? undefined : { label: 'Retry', onPress: onRetry };
+  return <EmptyState {...description} action={action} isCompact={isCompact} />;
 }
