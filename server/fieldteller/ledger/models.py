@@ -32,7 +32,10 @@ class LedgerAccount(Base):
     """
 
     __tablename__ = "ledger_accounts"
-    __table_args__ = (CheckConstraint("kind != 'customer' OR balance_minor >= 0", name="no_overdraft"),)
+    __table_args__ = (
+        CheckConstraint("kind != 'customer' OR balance_minor >= 0", name="no_overdraft"),
+        {"sqlite_with_rowid": False},
+    )
 
     id: Mapped[PrimaryId]
     kind: Mapped[LedgerAccountKind]

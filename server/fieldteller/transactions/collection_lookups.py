@@ -77,4 +77,7 @@ def load_collection_lookups(db: Session, requests: Sequence[CollectionRequest]) 
 
 
 def _fetch_by_id(db: Session, statement: Select[*tuple[Any, ...]], ids: Iterable[str]) -> dict[str, AnyRow]:
-    return {row.id: row for row in db.connection().execute(statement, {"ids": list(set(ids))})}
+    unique_ids = list(set(ids))
+    if not unique_ids:
+        return {}
+    return {row.id: row for row in db.connection().execute(statement, {"ids": unique_ids}).all()}

@@ -3,13 +3,14 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime
+from itertools import compress
 from typing import Any
 
 from sqlalchemy import update
 from sqlalchemy.orm import Session
 
 from fieldteller.auth.models import AgentSession
-from fieldteller.clock import get_business_date
+from fieldteller.clock import convert_to_epoch_ms, get_business_date
 from fieldteller.customers.models import AccountStatus
 from fieldteller.errors import ErrorCode
 from fieldteller.settings import Settings
@@ -28,7 +29,7 @@ from fieldteller.transactions.rows import (
     store_transactions,
 )
 from fieldteller.transactions.schemas import CollectionOutcome, CollectionRequest, CollectionResult
-from fieldteller.transactions.signatures import get_signed_fields, verify_signature
+from fieldteller.transactions.signatures import SignedFields, get_signed_fields, verify_signature
 
 
 @dataclass
@@ -56,12 +57,14 @@ def post_collections(
     refuses it. `required_agent_ids` holds an agent for each request, and a collection that another
     agent signed is then not authentic.
     """
-    lookups = load_collection_lookups(db, requests)
+    # Signatures are verified before the first statement, so that a forged request takes no lock.
+    authentic_fields = [_get_authentic_fields(settings, request) for request in requests]
+    lookups = load_collection_lookups(db, list(compress(requests, authentic_fields)))
     changes = _PendingChanges()
     results = []
-    for index, request in enumerate(requests):
+    for index, (request, fields) in enumerate(zip(requests, authentic_fields, strict=True)):
         required_agent_id = required_agent_ids[index] if required_agent_ids else None
-        if error_code := _find_request_error(settings, request, lookups, required_agent_id):
+        if error_code := _find_request_error(fields, lookups, required_agent_id):
             results.append(CollectionResult(id=request.id, transaction=None, error_code=error_code))
             continue
         row = lookups.transactions.get(request.id)
@@ -78,20 +81,24 @@ def post_collections(
     return results
 
 
-def _find_request_error(
-    settings: Settings, request: CollectionRequest, lookups: CollectionLookups, required_agent_id: str | None
-) -> ErrorCode | None:
-    """Return the reason why `request` can be neither stored nor answered as a replay."""
+def _get_authentic_fields(settings: Settings, request: CollectionRequest) -> SignedFields | None:
+    """Return None when the signature does not match."""
     fields = get_signed_fields(request)
-    signer = lookups.signers.get(request.enrolment_id)
-    if signer is None or not verify_signature(settings, fields, request.signature):
+    return fields if verify_signature(settings, fields, request.signature) else None
+
+
+def _find_request_error(
+    fields: SignedFields | None, lookups: CollectionLookups, required_agent_id: str | None
+) -> ErrorCode | None:
+    """Return the reason why a request can be neither stored nor answered as a replay."""
+    if fields is None or fields.enrolment_id not in lookups.signers:
         return ErrorCode.INVALID_SIGNATURE
-    is_other_agent = required_agent_id not in (None, signer.agent_id)
-    if stored := lookups.transactions.get(request.id):
+    is_other_agent = required_agent_id not in (None, lookups.signers[fields.enrolment_id].agent_id)
+    if stored := lookups.transactions.get(fields.id):
         return ErrorCode.ID_CONFLICT if is_other_agent or get_stored_signed_fields(stored) != fields else None
     if is_other_agent:
         return ErrorCode.INVALID_SIGNATURE
-    if request.account_id not in lookups.accounts:
+    if fields.account_id not in lookups.accounts:
         return ErrorCode.ACCOUNT_NOT_FOUND
     return None
 
@@ -143,7 +150,7 @@ def _create_row(
         "recorded_at": now,
         "enrolment_id": request.enrolment_id,
         "session_id": request.session_id,
-        "signed_at_ms": get_signed_fields(request).signed_at_ms,
+        "signed_at_ms": convert_to_epoch_ms(request.created_at),
         "original_transaction_id": request.original_transaction_id,
         "receipt_secret": request.signature,
     }

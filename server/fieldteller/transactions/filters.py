@@ -6,7 +6,8 @@ from fieldteller.agents.models import AgentRole
 from fieldteller.agents.schemas import Profile
 from fieldteller.customers.models import Account
 from fieldteller.errors import ApiError, ErrorCode
-from fieldteller.transactions.models import IS_IN_EFFECT, Transaction, TransactionStatus
+from fieldteller.ledger.models import LedgerEntry
+from fieldteller.transactions.models import IS_FAILED, IS_IN_EFFECT, Transaction, TransactionStatus
 from fieldteller.transactions.schemas import StatusFilter, TransactionFilter
 
 _STATUS_CONDITIONS: dict[StatusFilter, ColumnElement[bool]] = {
@@ -63,10 +64,8 @@ def create_filter_conditions(filters: TransactionFilter) -> list[ColumnElement[b
 
 
 def _match_accounts(account_condition: ColumnElement[bool]) -> ColumnElement[bool]:
-    """A list of ids can be tested inside a history index, which does not hold the account columns."""
+    """A posted transaction has an entry on each of its accounts, and a failed one has none."""
     account_ids = select(Account.id).where(account_condition).correlate(None)
-    credits, debits = (
-        select(Transaction.id).where(column.in_(account_ids)).correlate(None)
-        for column in (Transaction.to_account_id, Transaction.from_account_id)
-    )
-    return Transaction.id.in_(credits.union_all(debits))
+    posted_ids = select(LedgerEntry.source_id).where(LedgerEntry.ledger_account_id.in_(account_ids))
+    failed_ids = select(Transaction.id).where(IS_FAILED, Transaction.to_account_id.in_(account_ids))
+    return Transaction.id.in_(posted_ids.union_all(failed_ids.correlate(None)))

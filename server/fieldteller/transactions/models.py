@@ -17,8 +17,9 @@ _HISTORY_INDEX_COLUMNS = (
     "reversed_at",
     "amount_minor",
 )
-# A literal, because SQLite uses a partial index only when the query repeats its condition.
+# Literals, because SQLite uses a partial index only when the query repeats its condition.
 IS_OWED = text("owed_minor > 0")
+IS_FAILED = text("status = 'failed'")
 _IS_REVERSED = text("reversed_at IS NOT NULL")
 
 
@@ -38,6 +39,8 @@ class Transaction(Base):
         Index("ix_transactions_agent_history", "agent_id", *_HISTORY_INDEX_COLUMNS),
         Index("ix_transactions_branch_history", "branch_id", *_HISTORY_INDEX_COLUMNS, "agent_id"),
         Index("ix_transactions_bank_history", *_HISTORY_INDEX_COLUMNS),
+        # An account's other transactions are found through its ledger entries.
+        Index("ix_transactions_failed", "to_account_id", sqlite_where=IS_FAILED, postgresql_where=IS_FAILED),
         Index(None, "reversed_at", "id", sqlite_where=_IS_REVERSED, postgresql_where=_IS_REVERSED),
         Index(
             "ix_transactions_owed", "agent_id", "created_at", sqlite_where=IS_OWED, postgresql_where=IS_OWED
@@ -52,8 +55,8 @@ class Transaction(Base):
     branch_id: Mapped[Key] = mapped_column(ForeignKey("branches.id"))
     # The customer who paid the cash, or who holds the source account of a transfer.
     customer_id: Mapped[Key] = mapped_column(ForeignKey("customers.id"))
-    from_account_id: Mapped[Key | None] = mapped_column(ForeignKey("accounts.id"), index=True)
-    to_account_id: Mapped[Key] = mapped_column(ForeignKey("accounts.id"), index=True)
+    from_account_id: Mapped[Key | None] = mapped_column(ForeignKey("accounts.id"))
+    to_account_id: Mapped[Key] = mapped_column(ForeignKey("accounts.id"))
     amount_minor: Mapped[int]
     reference: Mapped[str | None]
     lat: Mapped[float | None] = mapped_column(Double)

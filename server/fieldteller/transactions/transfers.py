@@ -14,7 +14,7 @@ from fieldteller.clock import get_business_date
 from fieldteller.customers.accounts import find_account, get_account
 from fieldteller.customers.models import Account, AccountStatus
 from fieldteller.errors import ApiError, ErrorCode, IdConflictError
-from fieldteller.ledger.service import lock_balances
+from fieldteller.ledger.service import get_balances, lock_balances
 from fieldteller.pin.proofs import consume_pin_proof
 from fieldteller.transactions.limits import find_limit_error, get_daily_total
 from fieldteller.transactions.models import TransactionStatus, TransactionType
@@ -31,8 +31,10 @@ class TransferAccounts(NamedTuple):
     destination_holder_name: str
 
 
-def check_transfer(db: Session, agent: Profile, fields: TransferFields, now: datetime) -> TransferAccounts:
-    """Raise the first rule that the transfer breaks. Both balances stay locked until `db` ends."""
+def check_transfer(
+    db: Session, agent: Profile, fields: TransferFields, now: datetime, *, should_lock: bool = False
+) -> TransferAccounts:
+    """Raise the first rule that the transfer breaks. `should_lock` locks both balances until `db` ends."""
     accounts = _get_transfer_accounts(db, agent, fields)
     business_date = get_business_date(now, get_bank(db).time_zone)
     if limit_error := find_limit_error(
@@ -42,7 +44,8 @@ def check_transfer(db: Session, agent: Profile, fields: TransferFields, now: dat
         daily_total_minor=get_daily_total(db, agent.id, business_date, TransactionType.TRANSFER),
     ):
         raise limit_error
-    balances = lock_balances(db, [accounts.source.id, accounts.destination.id])
+    account_ids = [accounts.source.id, accounts.destination.id]
+    balances = lock_balances(db, account_ids) if should_lock else get_balances(db, account_ids)
     if balances[accounts.source.id] < fields.amount_minor:
         raise ApiError(
             ErrorCode.INSUFFICIENT_FUNDS,
@@ -59,7 +62,7 @@ def post_transfer(db: Session, caller: Caller, request: TransferRequest, now: da
             raise IdConflictError(request.id)
         return
     consume_pin_proof(db, caller.session_id, request.pin_proof)
-    accounts = check_transfer(db, caller, request, now)
+    accounts = check_transfer(db, caller, request, now, should_lock=True)
     row = {
         "id": request.id,
         "type": TransactionType.TRANSFER,

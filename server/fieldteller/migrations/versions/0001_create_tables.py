@@ -119,6 +119,7 @@ def upgrade() -> None:
             "kind != 'customer' OR balance_minor >= 0", name=op.f("ck_ledger_accounts_no_overdraft")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_accounts")),
+        sqlite_with_rowid=False,
     )
     op.create_table(
         "outbox_mail",
@@ -742,7 +743,11 @@ def upgrade() -> None:
             unique=False,
         )
         batch_op.create_index(
-            batch_op.f("ix_transactions_from_account_id"), ["from_account_id"], unique=False
+            "ix_transactions_failed",
+            ["to_account_id"],
+            unique=False,
+            sqlite_where=sa.text("status = 'failed'"),
+            postgresql_where=sa.text("status = 'failed'"),
         )
         batch_op.create_index(
             "ix_transactions_owed",
@@ -759,7 +764,6 @@ def upgrade() -> None:
             sqlite_where=sa.text("reversed_at IS NOT NULL"),
             postgresql_where=sa.text("reversed_at IS NOT NULL"),
         )
-        batch_op.create_index(batch_op.f("ix_transactions_to_account_id"), ["to_account_id"], unique=False)
 
     op.create_table(
         "cash_returns",
