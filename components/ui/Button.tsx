@@ -87,7 +87,7 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm },
+  container: { maxWidth: '100%', gap: spacing.sm },
   button: {
     minHeight: sizes.control,
     flexDirection: 'row',
