@@ -5,6 +5,7 @@ import { useAgent } from '@/context/SessionContext';
 import { useCustomer } from '@/hooks/customers/useCustomer';
 import { useBranchAgents } from '@/hooks/history/useBranchAgents';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useToday } from '@/hooks/useToday';
 import { listFilterChips } from '@/lib/history/filterChips';
 import {
   createQueryFilters,
@@ -17,7 +18,8 @@ import {
 export function useHistoryFilters() {
   const params = useLocalSearchParams<{ customerId?: string; agentId?: string; scope?: string }>();
   const isSupervisor = useAgent().role === 'supervisor';
-  const { formatCalendarDate, formatMoney, getToday } = useFormatters();
+  const { formatCalendarDate, formatMoney } = useFormatters();
+  const today = useToday();
 
   const [selectedScope, setSelectedScope] = useState<HistoryScope>(
     params.scope === 'branch' || params.agentId ? 'branch' : 'own',
@@ -44,7 +46,7 @@ export function useHistoryFilters() {
     filters,
     chips,
     hasFilters: chips.length > 0 || filters.type !== null,
-    queryFilters: createQueryFilters(scope, filters, getToday()),
+    queryFilters: createQueryFilters(scope, filters, today),
     setScope: (nextScope: HistoryScope): void => setSelectedScope(nextScope),
     changeFilters: (changes: Partial<HistoryFilters>): void => setFilters({ ...filters, ...changes }),
     clearFilters: (): void => setFilters(NO_FILTERS),

@@ -1,21 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useBranding } from '@/context/BrandingContext';
 import { useServices } from '@/context/ServicesContext';
 import { useStore } from '@/context/useStore';
 import { useLocalTransactions } from '@/hooks/queue/useLocalTransactions';
-import { getBusinessDate } from '@/lib/dates';
+import { useToday } from '@/hooks/useToday';
 import { calculateTodayTotals } from '@/lib/totals/todayTotals';
 
 export function useTodayTotals() {
-  const { totals: totalsService, clock } = useServices();
+  const { totals: totalsService } = useServices();
   const { error, refetch } = useQuery({
     queryKey: ['transactions', 'totals'],
     queryFn: totalsService.refreshTotals,
   });
   const serverTotals = useStore(totalsService.serverTotals);
-  const businessDate = getBusinessDate(clock.getServerTimeMs(), useBranding().timeZone);
-  const knownTotals = calculateTodayTotals(serverTotals, useLocalTransactions(), businessDate);
+  const knownTotals = calculateTodayTotals(serverTotals, useLocalTransactions(), useToday());
 
   return {
     /** Undefined until the server's totals have loaded once in this session. */
