@@ -70,7 +70,7 @@ module.exports = defineConfig([
     },
   },
   { files: ['*.js', 'dev/**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  { files: ['jest.setup.js'], languageOptions: { globals: { jest: 'readonly' } } },
+  { files: ['jest.setup.js'], languageOptions: { globals: { jest: 'readonly', beforeEach: 'readonly' } } },
   // A jest.mock factory is hoisted above the imports, so it loads modules with `require`.
   { files: ['__tests__/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   // Playwright names a fixture's callback `use`, and declares no dependencies as `{}`.

@@ -75,7 +75,7 @@ function transformCalendarDate(calendarDate: string, transform: (date: Date) => 
   return formatISO(transform(parseISO(calendarDate)), { representation: 'date' });
 }
 
-export function addCalendarDays(calendarDate: string, dayCount: number): string {
+function addCalendarDays(calendarDate: string, dayCount: number): string {
   return transformCalendarDate(calendarDate, (date) => addDays(date, dayCount));
 }
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createCollectionInput, createTransaction } from '@/__tests__/support/factories';
-import { createPage, listRowNames } from '@/__tests__/support/history';
+import { createCollectionInput, createPage, createTransaction } from '@/__tests__/support/factories';
+import { listRowNames } from '@/__tests__/support/history';
 import { respondWithError } from '@/__tests__/support/httpStub';
 import { advanceApp, renderApp } from '@/__tests__/support/renderApp';
 import type { TestDevice } from '@/__tests__/support/testDevice';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { reachOpeningReview, renderAccountOpening } from '@/__tests__/support/accountOpening';
-import { pressButton } from '@/__tests__/support/interactions';
-import { CUSTOMER, fillTransfer, PAYEE, typeText } from '@/__tests__/support/payments';
+import { pressButton, typeText } from '@/__tests__/support/interactions';
+import { CUSTOMER, fillTransfer, PAYEE } from '@/__tests__/support/payments';
 import { advanceApp, renderApp } from '@/__tests__/support/renderApp';
 
 describe('digits from an Arabic keyboard', () => {

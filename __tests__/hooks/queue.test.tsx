@@ -1,7 +1,11 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { createCollectionInput, createTotals, createTransaction } from '@/__tests__/support/factories';
-import { createPage } from '@/__tests__/support/history';
+import {
+  createCollectionInput,
+  createPage,
+  createTotals,
+  createTransaction,
+} from '@/__tests__/support/factories';
 import { failWithNetworkError, neverRespond } from '@/__tests__/support/httpStub';
 import { advanceApp, createWrapper } from '@/__tests__/support/renderApp';
 import { restartDevice, startDevice, type TestDevice } from '@/__tests__/support/testDevice';
@@ -48,6 +52,16 @@ describe('useTodayTotals', () => {
     const result = await renderOnDevice(await restartDevice(firstLaunch), useTodayTotals);
 
     expect(result.current.totals?.collectionAmountMinor).toBe(12_000);
+  });
+
+  it('starts a new day at the bank’s midnight while nothing else changes', async () => {
+    jest.setSystemTime(new Date('2027-03-01T20:59:00Z'));
+    const device = await startDevice({ isOnline: false, stubs: { [TOTALS]: createEarlierTotals() } });
+    const result = await renderOnDevice(device, useTodayTotals);
+
+    await advanceApp(2 * 60_000);
+
+    expect(result.current.totals?.collectionAmountMinor).toBe(0);
   });
 
   it('reports a failed load instead of zero', async () => {

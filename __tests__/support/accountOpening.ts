@@ -1,5 +1,5 @@
-import { acceptRecord, acceptUpload, chooseOption, fillFields, takePhoto } from './forms';
-import { pressButton } from './interactions';
+import { acceptRecord, acceptUpload, fillFields, takePhoto } from './forms';
+import { chooseOption, pressButton } from './interactions';
 import { renderApp, type RenderAppOptions } from './renderApp';
 
 export function renderAccountOpening({ stubs, ...options }: RenderAppOptions = {}) {

@@ -138,3 +138,7 @@ export function createCollectionInput(overrides: Partial<CollectionInput> = {}):
     ...overrides,
   };
 }
+
+export function createPage<Item>(items: Item[], nextCursor: string | null = null) {
+  return { items, nextCursor };
+}

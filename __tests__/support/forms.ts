@@ -29,18 +29,9 @@ export async function waitForLookup(): Promise<void> {
   await advanceApp(1);
 }
 
-export async function chooseOption(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('radio', { name }));
-  await advanceApp();
-}
-
 /** Opens the camera with the button `name`, presses the shutter and accepts the preview. */
 export async function takePhoto(name: string | RegExp): Promise<void> {
   await pressButton(name);
   await pressButton('Take photo');
   await pressButton('Use photo');
-}
-
-export function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name });
 }

@@ -8,10 +8,6 @@ import type { TestDevice } from './testDevice';
 
 type RenderedElement = ReturnType<typeof screen.getByTestId>;
 
-export function createPage(items: Transaction[], nextCursor: string | null = null) {
-  return { items, nextCursor };
-}
-
 /** FlashList recycles rows and positions them absolutely, so the tree's order is not the screen's. */
 function getTopOffset(element: RenderedElement | null): number {
   if (!element) return 0;

@@ -1,12 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
-
 import type { CustomerDetail, CustomerSummary } from '@/lib/api/types';
 
 import { createAccount, createCustomer, createTransaction, TEST_PIN } from './factories';
 import { type RecordedRequest, respondWith } from './httpStub';
-import { pressButton, pressKeys } from './interactions';
-import { advanceApp, renderApp, type RenderAppOptions } from './renderApp';
+import { pressButton, pressKeys, typeText } from './interactions';
+import { renderApp, type RenderAppOptions } from './renderApp';
 
 export const ACCOUNT = createAccount({ accountNumber: '1000482917', product: 'business' });
 export const CUSTOMER = createCustomer({
@@ -41,16 +38,6 @@ export function acceptTransfer({ body }: RecordedRequest) {
   const { id, fromAccount, toAccount, amountMinor, reference } = body;
   const transfer = { id, fromAccount, toAccount, amountMinor, reference, toCustomerName: PAYEE.holderName };
   return respondWith(201, createTransaction({ ...transfer, type: 'transfer' }));
-}
-
-export async function pressSystemBack(): Promise<void> {
-  act(() => router.back());
-  await advanceApp();
-}
-
-export async function typeText(label: string, text: string): Promise<void> {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceApp();
 }
 
 /** Opens Collect cash for `CUSTOMER`, on the amount step. */

@@ -17,11 +17,10 @@ export interface CustomerPickerProps {
   onSelect(customer: CustomerSummary): void;
   /** Adds the "New customer" row. */
   onNewCustomer?(): void;
-  autoFocus?: boolean;
 }
 
 /** A search field above the recent or matching customers, for the body of a scrolling screen or sheet. */
-export function CustomerPicker({ onSelect, onNewCustomer, autoFocus }: CustomerPickerProps) {
+export function CustomerPicker({ onSelect, onNewCustomer }: CustomerPickerProps) {
   const [query, setQuery] = useState('');
   const [expandedQuery, setExpandedQuery] = useState<string | null>(null);
   const search = useCustomerSearch(query);
@@ -54,7 +53,6 @@ export function CustomerPicker({ onSelect, onNewCustomer, autoFocus }: CustomerP
         value={query}
         onChangeText={setQuery}
         isLoading={hasQuery && search.isSearching}
-        autoFocus={autoFocus}
       />
       {hasQuery ? null : newCustomerRow}
       <CustomerResults

@@ -11,8 +11,6 @@ interface DateFieldProps {
   /** Empty, or `YYYY-MM-DD` as far as it was typed. Validate it with `isValidCalendarDate`. */
   value: string;
   onChange(value: string): void;
-  onBlur?(): void;
-  hint?: string;
   error?: string;
 }
 
@@ -32,7 +30,7 @@ function joinDate({ day, month, year }: DateParts): string {
   return [year, month && month.padStart(2, '0'), day && day.padStart(2, '0')].join('-');
 }
 
-export function DateField({ label, value, onChange, onBlur, hint, error }: DateFieldProps) {
+export function DateField({ label, value, onChange, error }: DateFieldProps) {
   const monthRef = useRef<TextInput>(null);
   const yearRef = useRef<TextInput>(null);
   // The draft keeps "3" on screen while the value already holds "03".
@@ -61,7 +59,7 @@ export function DateField({ label, value, onChange, onBlur, hint, error }: DateF
   }
 
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} error={error}>
       <View style={styles.row}>
         <View style={styles.shortPart}>
           <TextField {...getPartProps('day', 'DD')} onChangeText={(text) => changePart('day', text)} />
@@ -78,7 +76,6 @@ export function DateField({ label, value, onChange, onBlur, hint, error }: DateF
             ref={yearRef}
             {...getPartProps('year', 'YYYY')}
             onChangeText={(text) => changePart('year', text)}
-            onBlur={onBlur}
           />
         </View>
       </View>

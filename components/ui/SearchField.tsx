@@ -10,7 +10,6 @@ interface SearchFieldProps {
   value: string;
   onChangeText(text: string): void;
   isLoading?: boolean;
-  autoFocus?: boolean;
 }
 
 export function SearchField({ isLoading = false, ...props }: SearchFieldProps) {

@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useAdapters } from '@/context/AdaptersContext';
+import { invalidateTopics } from '@/context/queryClient';
 import { useApi } from '@/context/ServicesContext';
 import { useStepBack } from '@/hooks/useStepBack';
 import {
@@ -11,14 +12,9 @@ import {
   getApproval,
   postDecision,
 } from '@/lib/api/approvals';
+import type { Topic } from '@/lib/live/topics';
 
-const TOPICS_CHANGED_BY_DECISION: unknown[] = [
-  'approvals',
-  'submissions',
-  'merchants',
-  'cash',
-  'transactions',
-];
+const TOPICS_CHANGED_BY_DECISION: Topic[] = ['approvals', 'submissions', 'merchants', 'cash', 'transactions'];
 
 function usePostDecision(id: string) {
   const api = useApi();
@@ -36,9 +32,7 @@ function usePostDecision(id: string) {
     },
     // After a failure too: another supervisor may have decided, or only the response was lost.
     onSettled() {
-      void queryClient.invalidateQueries({
-        predicate: ({ queryKey }) => TOPICS_CHANGED_BY_DECISION.includes(queryKey[0]),
-      });
+      void invalidateTopics(queryClient, TOPICS_CHANGED_BY_DECISION);
     },
   });
 }

@@ -2,12 +2,14 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useAdapters } from '@/context/AdaptersContext';
+import { invalidateTopics } from '@/context/queryClient';
 import { useApi } from '@/context/ServicesContext';
 import { usePaymentId } from '@/hooks/payment/usePaymentId';
 import { useStepBack } from '@/hooks/useStepBack';
 import { type CashRequest, type CashRequestResult, sendCashRequest } from '@/lib/cash/requests';
+import type { Topic } from '@/lib/live/topics';
 
-const TOPICS_CHANGED_BY_REQUEST: unknown[] = ['cash', 'submissions', 'approvals'];
+const TOPICS_CHANGED_BY_REQUEST: Topic[] = ['cash', 'submissions', 'approvals'];
 
 export interface CashRequestDraft {
   request: CashRequest;
@@ -47,9 +49,7 @@ export function useCashRequestFlow({ hasUnsavedInput, hasConfirmStep = false }: 
     },
     // After a failure too: only the response may have been lost.
     onSettled() {
-      void queryClient.invalidateQueries({
-        predicate: ({ queryKey }) => TOPICS_CHANGED_BY_REQUEST.includes(queryKey[0]),
-      });
+      void invalidateTopics(queryClient, TOPICS_CHANGED_BY_REQUEST);
     },
   });
 

@@ -15,7 +15,7 @@ import type { SubmissionSummary } from '@/lib/api/submissions';
 
 const COUNTS = { totalCount: 3, countsByKind: { loan: 2, merchant: 1 } };
 
-function createPage(overrides: Partial<SubmissionSummary> = {}, nextCursor: string | null = null) {
+function createApprovalPage(overrides: Partial<SubmissionSummary> = {}, nextCursor: string | null = null) {
   return { items: [createSubmissionSummary(overrides)], nextCursor };
 }
 
@@ -45,7 +45,7 @@ it('requests no count for an agent', async () => {
 });
 
 it('names the subject, amount, kind and agent of an item', async () => {
-  await renderApprovals(createPage({ kind: 'loan', amountMinor: 1_200_000 }));
+  await renderApprovals(createApprovalPage({ kind: 'loan', amountMinor: 1_200_000 }));
 
   expect(
     screen.getByRole('button', { name: /Corner Grocers.*12,000\.00.*Loan · Amina Otieno/ }),
@@ -53,14 +53,14 @@ it('names the subject, amount, kind and agent of an item', async () => {
 });
 
 it('names the branch of an item from a covered branch', async () => {
-  await renderApprovals(createPage({ branchId: createId(), branchName: 'Harbour Road' }));
+  await renderApprovals(createApprovalPage({ branchId: createId(), branchName: 'Harbour Road' }));
 
   expect(screen.getByRole('button', { name: /Harbour Road/ })).toBeOnTheScreen();
 });
 
 it('opens an item', async () => {
   const id = createId();
-  await renderApprovals(createPage({ id }));
+  await renderApprovals(createApprovalPage({ id }));
 
   await pressButton(/Corner Grocers/);
 
@@ -77,7 +77,7 @@ it('filters by the kind of the chosen chip', async () => {
 
 it('lists decided items with their status', async () => {
   await renderApprovals(({ query }: RecordedRequest) =>
-    query.isDecided === 'true' ? createPage({ status: 'rejected' }) : EMPTY_PAGE,
+    query.isDecided === 'true' ? createApprovalPage({ status: 'rejected' }) : EMPTY_PAGE,
   );
 
   await chooseOption('Decided');
@@ -87,7 +87,7 @@ it('lists decided items with their status', async () => {
 
 it('loads the next page at the end of the list', async () => {
   await renderApprovals(({ query }: RecordedRequest) =>
-    query.cursor ? createPage({ title: 'Atieno Fabrics' }) : createPage({}, 'page-2'),
+    query.cursor ? createApprovalPage({ title: 'Atieno Fabrics' }) : createApprovalPage({}, 'page-2'),
   );
 
   fireEvent(screen.getByTestId('submission-list'), 'endReached');
@@ -110,7 +110,7 @@ it('shows a skeleton while loading', async () => {
 
 it('loads the list on retry after a failure', async () => {
   const { http } = await renderApprovals(respondWithError(503, 'service_unavailable'));
-  http.stub('GET /approvals', createPage());
+  http.stub('GET /approvals', createApprovalPage());
 
   await pressButton(/Try again|Retry/);
 

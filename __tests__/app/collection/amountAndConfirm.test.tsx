@@ -7,14 +7,8 @@ import {
   createTotals,
   createTransaction,
 } from '@/__tests__/support/factories';
-import { pressButton, pressKeys } from '@/__tests__/support/interactions';
-import {
-  ACCOUNT,
-  approvePayment,
-  openCollection,
-  reviewCollection,
-  typeText,
-} from '@/__tests__/support/payments';
+import { pressButton, pressKeys, typeText } from '@/__tests__/support/interactions';
+import { ACCOUNT, approvePayment, openCollection, reviewCollection } from '@/__tests__/support/payments';
 import { advanceApp } from '@/__tests__/support/renderApp';
 import type { FakeLocation } from '@/dev/fakes/FakeLocation';
 

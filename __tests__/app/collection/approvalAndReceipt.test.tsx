@@ -4,14 +4,8 @@ import { screen as routerScreen } from 'expo-router/testing-library';
 import { createOutcome } from '@/__tests__/support/defaultStubs';
 import { TEST_PIN } from '@/__tests__/support/factories';
 import { neverRespond, type RecordedRequest, respondWithError } from '@/__tests__/support/httpStub';
-import { pressButton, pressKeys } from '@/__tests__/support/interactions';
-import {
-  approvePayment,
-  CUSTOMER,
-  openCollection,
-  pressSystemBack,
-  reviewCollection,
-} from '@/__tests__/support/payments';
+import { pressButton, pressKeys, pressSystemBack } from '@/__tests__/support/interactions';
+import { approvePayment, CUSTOMER, openCollection, reviewCollection } from '@/__tests__/support/payments';
 import { advanceApp, renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
 import { listLocalTransactions } from '@/__tests__/support/testDevice';
 import { PROVISIONAL_RECEIPT_DELAY_MS } from '@/lib/queue/collectionService';

@@ -2,14 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { screen as routerScreen } from 'expo-router/testing-library';
 
 import { createAccount, createCustomer, createTransaction } from '@/__tests__/support/factories';
-import { pressButton } from '@/__tests__/support/interactions';
+import { pressButton, pressSystemBack } from '@/__tests__/support/interactions';
 import {
   ACCOUNT,
   approvePayment,
   createCustomerDetail,
   CUSTOMER,
   openCollection,
-  pressSystemBack,
 } from '@/__tests__/support/payments';
 import { renderApp } from '@/__tests__/support/renderApp';
 import type { AccountSummary, Transaction } from '@/lib/api/types';

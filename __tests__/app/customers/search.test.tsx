@@ -3,8 +3,8 @@ import { screen as routerScreen } from 'expo-router/testing-library';
 
 import { createCustomer } from '@/__tests__/support/factories';
 import { neverRespond, respondWithError } from '@/__tests__/support/httpStub';
-import { pressButton } from '@/__tests__/support/interactions';
-import { CUSTOMER, typeText } from '@/__tests__/support/payments';
+import { pressButton, typeText } from '@/__tests__/support/interactions';
+import { CUSTOMER } from '@/__tests__/support/payments';
 import { advanceApp, renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
 
 const SEARCH_DEBOUNCE_MS = 300;

@@ -7,9 +7,9 @@ import {
   renderAccountOpening,
 } from '@/__tests__/support/accountOpening';
 import { createCustomer, createId } from '@/__tests__/support/factories';
-import { chooseOption, fillFields, getButton, takePhoto } from '@/__tests__/support/forms';
+import { fillFields, takePhoto } from '@/__tests__/support/forms';
 import { respondWithError } from '@/__tests__/support/httpStub';
-import { pressButton } from '@/__tests__/support/interactions';
+import { chooseOption, getButton, pressButton } from '@/__tests__/support/interactions';
 
 const HASSAN = createCustomer({ fullName: 'Hassan Ali', idNumber: 'P1234567' });
 const PERSONAL_DETAILS = {

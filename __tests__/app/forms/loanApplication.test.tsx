@@ -2,17 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { EMPTY_PAGE } from '@/__tests__/support/defaultStubs';
 import { createId } from '@/__tests__/support/factories';
-import {
-  acceptRecord,
-  acceptUpload,
-  chooseOption,
-  fillFields,
-  getButton,
-  takePhoto,
-  waitForLookup,
-} from '@/__tests__/support/forms';
+import { acceptRecord, acceptUpload, fillFields, takePhoto, waitForLookup } from '@/__tests__/support/forms';
 import { type RecordedRequest, respondWithError } from '@/__tests__/support/httpStub';
-import { pressButton } from '@/__tests__/support/interactions';
+import { chooseOption, getButton, pressButton } from '@/__tests__/support/interactions';
 import { renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
 import { createMerchantDetail, createMerchantSummary } from '@/__tests__/support/submissions';
 

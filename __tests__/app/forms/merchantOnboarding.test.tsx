@@ -2,16 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { emitAppState } from '@/__tests__/support/appState';
 import { createAccount, createCustomer, createId } from '@/__tests__/support/factories';
-import {
-  acceptRecord,
-  acceptUpload,
-  chooseOption,
-  fillFields,
-  getButton,
-  takePhoto,
-} from '@/__tests__/support/forms';
+import { acceptRecord, acceptUpload, fillFields, takePhoto } from '@/__tests__/support/forms';
 import { respondWithError } from '@/__tests__/support/httpStub';
-import { pressButton } from '@/__tests__/support/interactions';
+import { chooseOption, getButton, pressButton } from '@/__tests__/support/interactions';
 import { advanceApp, renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
 import { createMerchantSummary } from '@/__tests__/support/submissions';
 import type { FakeLocation } from '@/dev/fakes/FakeLocation';

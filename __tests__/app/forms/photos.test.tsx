@@ -6,9 +6,9 @@ import {
   renderAccountOpening,
 } from '@/__tests__/support/accountOpening';
 import { emitAppState } from '@/__tests__/support/appState';
-import { acceptUpload, fillFields, getButton, takePhoto } from '@/__tests__/support/forms';
+import { acceptUpload, fillFields, takePhoto } from '@/__tests__/support/forms';
 import { neverRespond, respondWithError } from '@/__tests__/support/httpStub';
-import { pressButton } from '@/__tests__/support/interactions';
+import { getButton, pressButton } from '@/__tests__/support/interactions';
 import { advanceApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
 
 const TAKE_FRONT = 'Take a photo: Front of the ID';

@@ -6,10 +6,9 @@ import {
   renderAccountOpening,
 } from '@/__tests__/support/accountOpening';
 import { createCustomer } from '@/__tests__/support/factories';
-import { acceptRecord, fillFields, getButton, waitForLookup } from '@/__tests__/support/forms';
+import { acceptRecord, fillFields, waitForLookup } from '@/__tests__/support/forms';
 import { failWithNetworkError, neverRespond, respondWithError } from '@/__tests__/support/httpStub';
-import { pressButton } from '@/__tests__/support/interactions';
-import { pressSystemBack } from '@/__tests__/support/payments';
+import { getButton, pressButton, pressSystemBack } from '@/__tests__/support/interactions';
 import { advanceApp } from '@/__tests__/support/renderApp';
 import { REQUEST_TIMEOUT_MS } from '@/lib/api/transport';
 

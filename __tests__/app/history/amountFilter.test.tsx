@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createTransaction } from '@/__tests__/support/factories';
-import { createPage, pressControl } from '@/__tests__/support/history';
+import { createPage, createTransaction } from '@/__tests__/support/factories';
+import { pressControl } from '@/__tests__/support/history';
 import { renderApp } from '@/__tests__/support/renderApp';
 
 async function openFilters(): Promise<void> {

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createTransaction } from '@/__tests__/support/factories';
-import { createPage, pressControl, submitCollection } from '@/__tests__/support/history';
+import { createPage, createTransaction } from '@/__tests__/support/factories';
+import { pressControl, submitCollection } from '@/__tests__/support/history';
 import { neverRespond, respondWithError, type Stub } from '@/__tests__/support/httpStub';
 import { advanceApp, renderApp } from '@/__tests__/support/renderApp';
 

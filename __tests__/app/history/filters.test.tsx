@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createCustomer, createProfile, createTransaction } from '@/__tests__/support/factories';
-import { createPage, listRowNames, pressControl, submitCollection } from '@/__tests__/support/history';
+import { createCustomer, createPage, createProfile, createTransaction } from '@/__tests__/support/factories';
+import { listRowNames, pressControl, submitCollection } from '@/__tests__/support/history';
 import { respondWithError } from '@/__tests__/support/httpStub';
 import { renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp';
 import type { TestDevice } from '@/__tests__/support/testDevice';

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { createId, createTransaction } from '@/__tests__/support/factories';
-import { createPage, listRowNames, pressControl, submitCollection } from '@/__tests__/support/history';
+import { createId, createPage, createTransaction } from '@/__tests__/support/factories';
+import { listRowNames, pressControl, submitCollection } from '@/__tests__/support/history';
 import {
   neverRespond,
   type RecordedRequest,
@@ -75,7 +75,7 @@ describe('pagination', () => {
     const { http } = await renderHistory(createPagedStub(UNAVAILABLE));
     http.stub('GET /transactions', createPagedStub(createPage([createPastTransaction(DAY_MS)])));
 
-    await pressControl('button', 'Try again');
+    await pressControl('button', 'Retry');
 
     expect(listRowNames()).toHaveLength(2);
   });
@@ -125,7 +125,7 @@ describe('states', () => {
     await pressControl('radio', 'Transfers');
 
     expect(listRowNames()).toEqual([expect.stringContaining('Transfer to')]);
-    expect(screen.getByText('No connection. Showing what is on this phone.')).toBeOnTheScreen();
+    expect(screen.getByText('You are offline. Showing what is on this phone.')).toBeOnTheScreen();
     expect(screen.getByText('1 transaction on this phone')).toBeOnTheScreen();
   });
 });

@@ -1,19 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 
 import { TEST_PIN } from '@/__tests__/support/factories';
 import { neverRespond } from '@/__tests__/support/httpStub';
-import { pressButton, pressKeys } from '@/__tests__/support/interactions';
+import { pressButton, pressKeys, pressSystemBack } from '@/__tests__/support/interactions';
 import { advanceApp, renderApp } from '@/__tests__/support/renderApp';
 
 const NEW_PIN = '730194';
 
 /** Dispatches the GO_BACK action of Android's back button. */
-async function pressSystemBack() {
-  act(() => router.back());
-  await advanceApp();
-}
-
 async function openFromSettings(rowName, stubs = {}) {
   const app = await renderApp({ route: '/settings', stubs });
   await pressButton(rowName);

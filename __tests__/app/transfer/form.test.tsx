@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createTransaction } from '@/__tests__/support/factories';
 import { respondWithError } from '@/__tests__/support/httpStub';
-import { pressButton } from '@/__tests__/support/interactions';
+import { pressButton, typeText } from '@/__tests__/support/interactions';
 import {
   ACCOUNT,
   approvePayment,
@@ -10,7 +10,6 @@ import {
   CUSTOMER,
   fillTransfer,
   PAYEE,
-  typeText,
 } from '@/__tests__/support/payments';
 import { advanceApp, renderApp } from '@/__tests__/support/renderApp';
 import type { ErrorCode } from '@/lib/api/types';

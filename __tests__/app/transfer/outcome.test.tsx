@@ -7,8 +7,8 @@ import {
   respondWithError,
   type Stub,
 } from '@/__tests__/support/httpStub';
-import { pressButton, pressKeys } from '@/__tests__/support/interactions';
-import { acceptTransfer, approvePayment, fillTransfer, PAYEE, typeText } from '@/__tests__/support/payments';
+import { pressButton, pressKeys, typeText } from '@/__tests__/support/interactions';
+import { acceptTransfer, approvePayment, fillTransfer, PAYEE } from '@/__tests__/support/payments';
 import { advanceApp } from '@/__tests__/support/renderApp';
 import type { TestDevice } from '@/__tests__/support/testDevice';
 import { REQUEST_TIMEOUT_MS } from '@/lib/api/transport';

@@ -42,7 +42,6 @@ function measureReconnectDelayMs({ getSocket }: ReturnType<typeof openConnection
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.spyOn(Math, 'random').mockReturnValue(0);
 });
 
