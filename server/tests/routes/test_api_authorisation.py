@@ -189,10 +189,15 @@ def test_public_route_needs_no_token(client, factory, name):
 
 @pytest.mark.parametrize("name", MATRIX)
 def test_signed_in_callers_get_their_row(client, factory, name):
-    outcomes = {
-        caller_name: send_as_caller(client, name, Scenario(factory, create_caller))
-        for caller_name, create_caller in CALLER_FACTORIES.items()
-    }
+    scenario = Scenario(factory)
+    outcomes = {}
+
+    for caller_name, create_caller in CALLER_FACTORIES.items():
+        # A write may use up the records, so each caller gets new ones.
+        if not name.startswith("GET"):
+            scenario = Scenario(factory)
+        scenario.caller = create_caller(scenario)
+        outcomes[caller_name] = send_as_caller(client, name, scenario)
 
     assert outcomes == MATRIX[name]._asdict()
 
@@ -229,7 +234,7 @@ def test_refresh_token_is_refused_after_deactivation(client, factory, device):
 
 def test_live_socket_accepts_every_signed_in_caller(client, factory):
     outcomes = {
-        caller_name: subscribe_to_updates(client, Scenario(factory, create_caller).caller.access_token)
+        caller_name: subscribe_to_updates(client, create_caller(Scenario(factory)).access_token)
         for caller_name, create_caller in CALLER_FACTORIES.items()
     }
 

@@ -41,13 +41,16 @@ REQUESTS = PAGE_REQUESTS | API_REQUESTS
 NAMES_WITH_FIELDS = [name for name, create in REQUESTS.items() if create is not create_empty_request]
 MUTABLE_PARTS = ("path", "query", "json", "form", "files", "cookies")
 SECRET_FIELD_PATTERN = re.compile(r"(?i)password|pin|token|signature|^code$")
-# In UTF-7, the value is a lone surrogate.
-CSRF_PART = b'--a\r\nContent-Disposition: form-data; name="csrf_token"\r\n\r\n+2AA-\r\n--a--\r\n'
-MALFORMED_BODIES = [
+MALFORMED_JSON_BODIES = [
     ("application/json", b"\xff\x00{"),
     ("application/json", b"[" * 5000),
     ("application/json", b"[1]"),
     ("text/plain", b"\xff"),
+]
+# In UTF-7, the value is a lone surrogate.
+CSRF_PART = b'--a\r\nContent-Disposition: form-data; name="csrf_token"\r\n\r\n+2AA-\r\n--a--\r\n'
+MALFORMED_FORM_BODIES = [
+    ("application/json", b"[1]"),
     ("multipart/form-data; boundary=a", b"--a\r\n\xff"),
     ("multipart/form-data; boundary=a; charset=undefined", CSRF_PART),
     ("multipart/form-data; boundary=a; charset=utf-7", CSRF_PART),
@@ -69,10 +72,6 @@ def raise_receipt_rate_limit(monkeypatch):
     monkeypatch.setattr(receipts_service, "ADDRESS_LIMIT", rate_limit)
 
 
-def create_supervisor(scenario):
-    return scenario.factory.create_supervisor_device(branch=scenario.branch)
-
-
 class MutatedRequests:
     """Sends a route's valid request, authenticated, with one field replaced."""
 
@@ -81,6 +80,10 @@ class MutatedRequests:
         self._name = name
         self._secrets = set()
         self._renew_valid_request()
+
+    @property
+    def has_json_body(self):
+        return bool(self._valid_request.json)
 
     def get_valid_value(self, location):
         return reduce(getitem, location, vars(self._valid_request))
@@ -110,7 +113,9 @@ class MutatedRequests:
         return None
 
     def _renew_valid_request(self):
-        scenario = Scenario(self._factory, create_supervisor if "/approvals" in self._name else None)
+        scenario = Scenario(self._factory)
+        if "/approvals" in self._name:
+            scenario.caller = self._factory.create_supervisor_device(branch=scenario.branch)
         self._valid_request = request = REQUESTS[self._name](scenario)
         self.locations = [
             location for part in MUTABLE_PARTS for location in list_locations(getattr(request, part), (part,))
@@ -173,8 +178,9 @@ def test_bad_value_in_one_field(factory, name):
 @pytest.mark.parametrize("name", [name for name in REQUESTS if not name.startswith("GET")])
 def test_malformed_body(factory, name):
     requests = MutatedRequests(factory, name)
+    bodies = MALFORMED_JSON_BODIES if requests.has_json_body else MALFORMED_FORM_BODIES
 
-    faults = [requests.find_body_fault(content_type, content) for content_type, content in MALFORMED_BODIES]
+    faults = [requests.find_body_fault(content_type, content) for content_type, content in bodies]
 
     assert [fault for fault in faults if fault] == []
 

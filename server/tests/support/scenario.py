@@ -27,12 +27,11 @@ AGENT_LIMITS = {
 
 
 class Scenario:
-    """`owner` is the device whose records these are, and `caller` the one that sends the request."""
+    """`owner` is the device whose records these are, and a test may assign another one to `caller`."""
 
-    def __init__(self, factory, create_caller=None):
+    def __init__(self, factory):
         self.factory = factory
         self.context = factory.context
-        self._create_caller = create_caller
 
     @cached_property
     def branch(self):
@@ -44,7 +43,7 @@ class Scenario:
 
     @cached_property
     def caller(self):
-        return self._create_caller(self) if self._create_caller else self.owner
+        return self.owner
 
     @cached_property
     def account(self):
