@@ -1,21 +1,16 @@
 """Maps exceptions to JSON error responses."""
 
-import structlog
 from fastapi import FastAPI, Request
 from fastapi.encoders import jsonable_encoder
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic.alias_generators import to_camel
-from sqlalchemy.exc import IntegrityError, OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from fieldteller.errors import ApiError, ErrorCode, FieldError
+from fieldteller.storage_errors import register_conflict_handler, register_unavailable_handler
 
-POSTGRESQL_UNIQUE_VIOLATION = "23505"
 ERROR_CODES_BY_STATUS = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.PAYLOAD_TOO_LARGE}
-
-logger = structlog.get_logger()
 
 
 def create_error_response(error: ApiError, status_code: int | None = None) -> JSONResponse:
@@ -43,25 +38,14 @@ def register_error_handlers(app: FastAPI) -> None:
         code = ERROR_CODES_BY_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
         return create_error_response(ApiError(code, error.detail), error.status_code)
 
-    @app.exception_handler(IntegrityError)
-    async def handle_integrity_error(_request: Request, error: IntegrityError) -> JSONResponse:
-        # On PostgreSQL, two requests that hold no common lock can both pass a uniqueness check.
-        if getattr(error.orig, "sqlstate", None) != POSTGRESQL_UNIQUE_VIOLATION:
-            raise error
-        return create_error_response(
-            ApiError(ErrorCode.ID_CONFLICT, "a concurrent request stored this record")
-        )
-
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(PoolTimeoutError)
-    @app.exception_handler(OSError)
-    async def handle_storage_error(_request: Request, error: Exception) -> JSONResponse:
-        logger.error("storage_unavailable", error_type=type(getattr(error, "orig", error)).__name__)
-        return create_error_response(ApiError(ErrorCode.SERVICE_UNAVAILABLE, "storage is unavailable"))
-
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
         return create_error_response(ApiError(ErrorCode.SERVICE_UNAVAILABLE, "unexpected server error"), 500)
+
+    conflict_error = ApiError(ErrorCode.ID_CONFLICT, "a concurrent request stored this record")
+    register_conflict_handler(app, lambda: create_error_response(conflict_error))
+    unavailable_error = ApiError(ErrorCode.SERVICE_UNAVAILABLE, "storage is unavailable")
+    register_unavailable_handler(app, lambda: create_error_response(unavailable_error))
 
 
 def _get_field_name(location: tuple[str | int, ...]) -> str:

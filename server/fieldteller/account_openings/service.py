@@ -19,6 +19,7 @@ from fieldteller.customers.schemas import CustomerFields, CustomerSummary
 from fieldteller.customers.service import DuplicateCustomerError, find_customer_by_document, update_customer
 from fieldteller.customers.summaries import load_customer_summaries
 from fieldteller.errors import ApiError, ErrorCode, InvalidFieldError
+from fieldteller.records import has_rows
 from fieldteller.submissions.models import Submission, SubmissionKind, SubmissionStatus
 from fieldteller.submissions.schemas import SubmissionFields
 from fieldteller.submissions.service import add_submission, attach_uploads, is_replay
@@ -47,7 +48,7 @@ def amend_registration(
     """Replace the details of a customer whom `agent` registered and whose first opening is not stored yet."""
     lock_agent(db, agent.id)
     customer = _lock_customer(db, customer_id)
-    has_opening = db.scalar(select(exists().where(AccountOpening.customer_id == customer.id)))
+    has_opening = has_rows(db, AccountOpening, AccountOpening.customer_id == customer.id)
     if customer.created_by != agent.id or has_opening or not _is_correctable(db, customer, agent.branch_id):
         raise ApiError(
             ErrorCode.CUSTOMER_NOT_CORRECTABLE,
@@ -103,7 +104,7 @@ def _lock_customer(db: Session, customer_id: str) -> Customer:
 
 
 def _is_correctable(db: Session, customer: Customer, branch_id: str) -> bool:
-    """A supervisor must approve the details that they saw, so an undecided opening also fixes them."""
+    """A supervisor must approve the details that they saw, so an undecided opening prevents a change."""
     has_account = exists().where(Account.customer_id == customer.id)
     has_undecided_opening = exists().where(
         AccountOpening.customer_id == customer.id,

@@ -19,6 +19,7 @@ from fieldteller.admin.routes.sign_in import router as sign_in_router
 from fieldteller.admin.routes.stylesheet import router as stylesheet_router
 from fieldteller.admin.routes.transactions import router as transactions_router
 from fieldteller.admin.views import get_signed_in_view
+from fieldteller.telemetry import DISABLED_TELEMETRY
 
 PUBLIC_ROUTERS = [sign_in_router, invitation_router, stylesheet_router]
 PAGE_ROUTERS = [
@@ -37,10 +38,7 @@ PAGE_ROUTERS = [
 
 
 def create_admin_app(parent: FastAPI) -> FastAPI:
-    app = FastAPI(
-        openapi_url=None,
-        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
-    )
+    app = FastAPI(openapi_url=None, telemetry=DISABLED_TELEMETRY)
     app.state = parent.state
     register_error_pages(app)
     for router in PUBLIC_ROUTERS:

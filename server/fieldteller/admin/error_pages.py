@@ -1,18 +1,15 @@
 """Maps exceptions to HTML pages. They read no data, since the database may be the cause."""
 
-import structlog
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import RedirectResponse
-from sqlalchemy.exc import IntegrityError, OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from fieldteller.admin import cookies
 from fieldteller.admin.messages import find_error_message
 from fieldteller.admin.templating import render_page
-from fieldteller.error_handlers import POSTGRESQL_UNIQUE_VIOLATION
 from fieldteller.errors import ApiError, ErrorCode
+from fieldteller.storage_errors import register_conflict_handler, register_unavailable_handler
 
 DEFAULT_TEXTS = ("That didn’t work", "Nothing was changed. Go back, reload the page and try again.")
 TEXTS_BY_STATUS = {
@@ -23,8 +20,6 @@ TEXTS_BY_STATUS = {
     500: ("Something went wrong", "Try again. If it keeps happening, tell the people who run this server."),
     503: ("The bank’s system is unavailable", "Try again shortly."),
 }
-
-logger = structlog.get_logger()
 
 
 def render_error_page(status_code: int, message: str | None = None) -> Response:
@@ -54,19 +49,9 @@ def register_error_pages(app: FastAPI) -> None:
     async def handle_http_exception(_request: Request, error: HTTPException) -> Response:
         return render_error_page(error.status_code)
 
-    @app.exception_handler(IntegrityError)
-    async def handle_integrity_error(_request: Request, error: IntegrityError) -> Response:
-        if getattr(error.orig, "sqlstate", None) != POSTGRESQL_UNIQUE_VIOLATION:
-            raise error
-        return render_error_page(409)
-
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(PoolTimeoutError)
-    @app.exception_handler(OSError)
-    async def handle_storage_error(_request: Request, error: Exception) -> Response:
-        logger.error("storage_unavailable", error_type=type(getattr(error, "orig", error)).__name__)
-        return render_error_page(503)
-
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:
         return render_error_page(500)
+
+    register_conflict_handler(app, lambda: render_error_page(409))
+    register_unavailable_handler(app, lambda: render_error_page(503))

@@ -1,4 +1,4 @@
-"""The administrator's words for notices, refusals and stored values."""
+"""The administrator's words for notices, errors and stored values."""
 
 from typing import NamedTuple
 

@@ -10,9 +10,7 @@ from fieldteller.admin.filters import FILTERS
 from fieldteller.admin.navigation import NAVIGATION
 from fieldteller.administrators.sessions import IDLE_TIMEOUT
 
-_PRIVATE_HEADERS = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
 PAGE_HEADERS = {
-    **_PRIVATE_HEADERS,
     # `blob:` shows a logo before it is uploaded.
     "Content-Security-Policy": (
         "default-src 'none'; script-src 'self'; style-src 'self'; font-src 'self'; img-src 'self' blob:; "
@@ -34,7 +32,7 @@ environment.globals.update(navigation=NAVIGATION, idle_timeout_seconds=IDLE_TIME
 
 
 def create_download_headers(file_name: str) -> dict[str, str]:
-    return {**_PRIVATE_HEADERS, "Content-Disposition": f'attachment; filename="{file_name}"'}
+    return {"Content-Disposition": f'attachment; filename="{file_name}"'}
 
 
 def render_page(template_name: str, values: Mapping[str, Any], status_code: int) -> HTMLResponse:

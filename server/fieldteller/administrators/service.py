@@ -1,6 +1,6 @@
 """Creating administrators, and granting or removing their access."""
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from fieldteller.administrators.models import Administrator
@@ -12,6 +12,7 @@ from fieldteller.auth.hashing import hash_secret
 from fieldteller.context import AppContext
 from fieldteller.errors import InvalidFieldError, NotFoundError
 from fieldteller.invitations.service import revoke_invitation, send_invitation
+from fieldteller.records import has_rows
 from fieldteller.settings import Settings
 
 
@@ -25,7 +26,7 @@ def create_administrator(
     db: Session, fields: AdministratorFields, password_hash: str | None, *, actor_id: str | None = None
 ) -> Administrator:
     """`actor_id` is None for the command line."""
-    if db.scalar(select(exists().where(Administrator.email == fields.email))):
+    if has_rows(db, Administrator, Administrator.email == fields.email):
         raise InvalidFieldError("email", "email_taken", "an administrator with this email exists")
     administrator = Administrator(name=fields.name, email=fields.email, password_hash=password_hash)
     db.add(administrator)

@@ -1,4 +1,4 @@
-"""What differs between the kinds of submission."""
+"""The functions that are specific to each kind of submission."""
 
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass

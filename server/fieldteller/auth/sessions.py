@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, bindparam, update
+from sqlalchemy import ColumnElement, and_, bindparam, update
 from sqlalchemy.orm import Session
 
 from fieldteller.agents.models import Agent
@@ -14,15 +14,13 @@ from fieldteller.errors import ApiError, ErrorCode
 
 SESSION_LIFETIME = timedelta(hours=12)
 
+# A statement that uses this joins `Agent`, and binds `now`.
+IS_SESSION_OPEN = and_(AgentSession.ends_at > bindparam("now"), ~AgentSession.is_revoked, Agent.is_active)
+
 _SELECT_CALLER = (
     SELECT_PROFILES.add_columns(AgentSession.id.label("session_id"))
     .join(AgentSession, AgentSession.agent_id == Agent.id)
-    .where(
-        AgentSession.id == bindparam("session_id"),
-        AgentSession.ends_at > bindparam("now"),
-        ~AgentSession.is_revoked,
-        Agent.is_active,
-    )
+    .where(AgentSession.id == bindparam("session_id"), IS_SESSION_OPEN)
 )
 
 

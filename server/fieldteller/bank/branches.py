@@ -9,19 +9,13 @@ from fieldteller.audit.changes import apply_changes
 from fieldteller.audit.service import record_audit_event
 from fieldteller.bank.models import Branch
 from fieldteller.bank.service import create_branch
-from fieldteller.errors import InvalidFieldError, NotFoundError
-from fieldteller.imports.columns import fold_label
+from fieldteller.customers.normalisation import fold_label
+from fieldteller.errors import InvalidFieldError
+from fieldteller.records import get_record
 
 
 def list_branches(db: Session) -> list[Branch]:
     return list(db.scalars(select(Branch).order_by(Branch.name)))
-
-
-def get_branch(db: Session, branch_id: str) -> Branch:
-    branch = db.get(Branch, branch_id)
-    if branch is None:
-        raise NotFoundError("branch", branch_id)
-    return branch
 
 
 def can_cover_branch(agent: Agent, branch_id: str) -> bool:
@@ -38,7 +32,7 @@ def add_branch(db: Session, name: str, actor_id: str) -> Branch:
 def update_branch(
     db: Session, branch_id: str, name: str, covering_supervisor_id: str | None, actor_id: str
 ) -> None:
-    branch = get_branch(db, branch_id)
+    branch = get_record(db, Branch, branch_id)
     _check_name_is_unused(db, name, branch_id)
     if covering_supervisor_id and not can_cover_branch(lock_agent(db, covering_supervisor_id), branch_id):
         raise InvalidFieldError(
@@ -49,8 +43,8 @@ def update_branch(
     _change_branch(db, branch, {"name": name, "covering_supervisor_id": covering_supervisor_id}, actor_id)
 
 
-def remove_invalid_cover(db: Session, agent: Agent, actor_id: str) -> None:
-    """Call this after a change to the agent's role, branch or active state."""
+def remove_ineligible_assignments(db: Session, agent: Agent, actor_id: str) -> None:
+    """Unassign `agent` from the branches that their new role, branch or active state cannot cover."""
     for branch in db.scalars(select(Branch).where(Branch.covering_supervisor_id == agent.id)).all():
         if not can_cover_branch(agent, branch.id):
             _change_branch(db, branch, {"covering_supervisor_id": None}, actor_id)

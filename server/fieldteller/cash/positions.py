@@ -1,4 +1,4 @@
-"""What each agent holds, for how long, and what they owe to customers."""
+"""Each agent's cash on hand, its age, and the cash that they owe to customers."""
 
 from datetime import datetime
 

@@ -1,4 +1,4 @@
-"""What reversals and cash returns share: each is a request about one stored transaction."""
+"""Functions for reversals and cash returns, each of which refers to one stored transaction."""
 
 from collections.abc import Sequence
 from typing import Any

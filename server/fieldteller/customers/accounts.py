@@ -2,7 +2,7 @@
 
 import secrets
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from fieldteller.columns import create_id
@@ -12,6 +12,7 @@ from fieldteller.customers.schemas import AccountHolder
 from fieldteller.errors import ApiError, ErrorCode
 from fieldteller.ledger.models import LedgerAccountKind
 from fieldteller.ledger.service import create_ledger_account
+from fieldteller.records import has_rows
 
 
 def calculate_luhn_digit(digits: str) -> str:
@@ -27,7 +28,7 @@ def generate_account_number(db: Session) -> str:
     while True:
         digits = str(100_000_000 + secrets.randbelow(900_000_000))
         account_number = digits + calculate_luhn_digit(digits)
-        if not db.scalar(select(exists().where(Account.account_number == account_number))):
+        if not has_rows(db, Account, Account.account_number == account_number):
             return account_number
 
 
@@ -49,10 +50,10 @@ def find_account(db: Session, account_number: str) -> tuple[Account, Customer] |
 
 
 def get_account(db: Session, account_number: str) -> tuple[Account, Customer]:
-    found = find_account(db, account_number)
-    if found is None:
+    account_and_holder = find_account(db, account_number)
+    if account_and_holder is None:
         raise ApiError(ErrorCode.ACCOUNT_NOT_FOUND, "no account has this number")
-    return found
+    return account_and_holder
 
 
 def get_account_holder(db: Session, account_number: str) -> AccountHolder:

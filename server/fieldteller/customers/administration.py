@@ -13,9 +13,10 @@ from fieldteller.customers.fields import validate_date_of_birth
 from fieldteller.customers.models import Account, AccountStatus, Customer
 from fieldteller.customers.schemas import CustomerFields
 from fieldteller.customers.search import search_customer_ids
-from fieldteller.customers.service import get_customer, update_customer
-from fieldteller.errors import InvalidFieldError, NotFoundError
+from fieldteller.customers.service import update_customer
+from fieldteller.errors import InvalidFieldError
 from fieldteller.pagination import PageQuery, fetch_page
+from fieldteller.records import get_record
 
 
 def fetch_customer_page(db: Session, page_query: PageQuery) -> tuple[list[Customer], str | None]:
@@ -43,18 +44,11 @@ def get_accounts_by_customer_id(
     return accounts_by_customer_id
 
 
-def get_account_by_id(db: Session, account_id: str) -> Account:
-    account = db.get(Account, account_id)
-    if account is None:
-        raise NotFoundError("account", account_id)
-    return account
-
-
 def correct_customer(
     db: Session, customer_id: str, fields: CustomerFields, branch_id: str, actor_id: str
 ) -> None:
     """The audit event names the changed fields without their values, because it can never be erased."""
-    customer = get_customer(db, customer_id)
+    customer = get_record(db, Customer, customer_id)
     db.refresh(customer, with_for_update={"key_share": True})
     values = {**dict(fields), "branch_id": branch_id}
     changed_names = [name for name, value in values.items() if getattr(customer, name) != value]
@@ -82,7 +76,7 @@ def correct_customer(
 
 
 def set_account_status(db: Session, account_id: str, status: AccountStatus, actor_id: str) -> Account:
-    account = get_account_by_id(db, account_id)
+    account = get_record(db, Account, account_id)
     if account.status != status:
         account.status = status
         record_audit_event(
@@ -90,6 +84,6 @@ def set_account_status(db: Session, account_id: str, status: AccountStatus, acto
             "account.frozen" if status == AccountStatus.FROZEN else "account.unfrozen",
             actor_id=actor_id,
             subject_id=account_id,
-            branch_id=get_customer(db, account.customer_id).branch_id,
+            branch_id=get_record(db, Customer, account.customer_id).branch_id,
         )
     return account

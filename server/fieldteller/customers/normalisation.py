@@ -1,6 +1,7 @@
-"""The canonical forms in which names, phone numbers and identifiers are stored and compared."""
+"""The canonical forms in which names, labels, phone numbers and identifiers are stored and compared."""
 
 import re
+from functools import lru_cache
 
 from text_unidecode import unidecode
 
@@ -24,6 +25,12 @@ def create_phone_key(phone: str) -> str:
     The key of a national number is then a prefix of the key of its international form.
     """
     return normalise_phone(phone).lstrip("0")[::-1]
+
+
+@lru_cache
+def fold_label(label: str) -> str:
+    """Return `label` without case, spaces or punctuation."""
+    return re.sub(r"[\W_]+", "", label.casefold())
 
 
 def split_query_words(text: str) -> list[str]:

@@ -23,8 +23,9 @@ from fieldteller.customers.schemas import (
     IdDocument,
 )
 from fieldteller.customers.summaries import load_customer_summaries
-from fieldteller.errors import ApiError, ErrorCode, IdConflictError, NotFoundError
+from fieldteller.errors import ApiError, ErrorCode, IdConflictError
 from fieldteller.ledger.service import get_balances
+from fieldteller.records import get_record
 
 
 class DuplicateCustomerError(ApiError):
@@ -33,15 +34,8 @@ class DuplicateCustomerError(ApiError):
         super().__init__(ErrorCode.DUPLICATE_CUSTOMER, message, customer=existing)
 
 
-def get_customer(db: Session, customer_id: str) -> Customer:
-    customer = db.get(Customer, customer_id)
-    if customer is None:
-        raise NotFoundError("customer", customer_id)
-    return customer
-
-
 def get_customer_detail(db: Session, agent: Profile, customer_id: str) -> CustomerDetail:
-    customer = get_customer(db, customer_id)
+    customer = get_record(db, Customer, customer_id)
     [summary] = load_customer_summaries(db, [customer_id], agent.branch_id)
     details = None
     if customer.branch_id == agent.branch_id:

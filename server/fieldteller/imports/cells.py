@@ -13,7 +13,7 @@ from fieldteller.amounts import (
     detect_decimal_separator,
     parse_amount,
 )
-from fieldteller.imports.columns import fold_label
+from fieldteller.customers.normalisation import fold_label
 from fieldteller.imports.report import CellError
 
 # Spreadsheets keep 15 significant digits of a number.

@@ -1,8 +1,8 @@
 """The columns of the import file, and the headings that name them."""
 
-import re
 from dataclasses import dataclass
-from functools import lru_cache
+
+from fieldteller.customers.normalisation import fold_label
 
 
 @dataclass(frozen=True)
@@ -29,12 +29,6 @@ COLUMNS = (
     Column("status", "Status", "Active or Frozen", is_required=False, other_headings=("Account status",)),
 )
 HEADINGS = {column.name: column.heading for column in COLUMNS}
-
-
-@lru_cache
-def fold_label(label: str) -> str:
-    """Return `label` without case, spaces or punctuation."""
-    return re.sub(r"[\W_]+", "", label.casefold())
 
 
 _NAMES_BY_FOLDED_HEADING = {

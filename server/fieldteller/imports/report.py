@@ -1,4 +1,4 @@
-"""What an import found. Messages are in the administrator's words."""
+"""The result of an import. Messages are in the administrator's words."""
 
 from dataclasses import dataclass, field
 

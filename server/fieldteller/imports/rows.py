@@ -10,10 +10,11 @@ from pydantic import TypeAdapter, ValidationError
 from fieldteller.bank.models import Bank, Branch
 from fieldteller.customers import fields
 from fieldteller.customers.models import AccountStatus, IdType, Product
+from fieldteller.customers.normalisation import fold_label
 from fieldteller.customers.schemas import CustomerFields
 from fieldteller.errors import InvalidFieldError
 from fieldteller.imports import cells, dates
-from fieldteller.imports.columns import COLUMNS, fold_label
+from fieldteller.imports.columns import COLUMNS
 from fieldteller.imports.report import CellError, FileError, ImportReport, ImportRow
 from fieldteller.imports.tables import Record
 
@@ -26,15 +27,15 @@ _IDENTIFIER_RULE = "must have 4 to 34 letters or digits"
 
 
 @dataclass(frozen=True)
-class BankFacts:
+class ReferenceData:
     bank: Bank
     branches: Sequence[Branch]
     business_date: date
 
 
-def create_cell_parsers(records: Sequence[Record], facts: BankFacts) -> dict[str, CellParser]:
+def create_cell_parsers(records: Sequence[Record], reference_data: ReferenceData) -> dict[str, CellParser]:
     """Return a parser for each column, with the date order and decimal separator that the file proves."""
-    bank = facts.bank
+    bank = reference_data.bank
     date_cells = [record.cells.get("date_of_birth") for record in records]
     if dates.has_partly_converted_dates(date_cells):
         raise FileError(
@@ -45,13 +46,15 @@ def create_cell_parsers(records: Sequence[Record], facts: BankFacts) -> dict[str
     separator = cells.detect_column_separator(
         [record.cells.get("opening_balance") for record in records], bank.currency
     )
-    branches = {fold_label(branch.name): branch for branch in facts.branches}
+    branches = {fold_label(branch.name): branch for branch in reference_data.branches}
     return {
         "full_name": _create_field_parser(fields.FullName, "must be a name of at most 100 characters"),
         "phone": _create_field_parser(fields.Phone, "must have 7 to 15 digits", cells.parse_digit_text),
         "id_type": lambda cell: cells.parse_choice(cell, _ID_TYPES, "National ID or Passport"),
         "id_number": _create_field_parser(fields.Identifier, _IDENTIFIER_RULE, cells.parse_digit_text),
-        "date_of_birth": lambda cell: _check_age(dates.parse_date(cell, date_order), facts.business_date),
+        "date_of_birth": lambda cell: _check_age(
+            dates.parse_date(cell, date_order), reference_data.business_date
+        ),
         "address": _create_field_parser(fields.Address, "must have at most 200 characters"),
         "email": _create_field_parser(fields.Email, "is not an e-mail address"),
         "branch": lambda cell: cells.parse_choice(

@@ -17,7 +17,7 @@ from fieldteller.customers.service import create_customer_values, create_name_wo
 from fieldteller.database import Database
 from fieldteller.imports.planning import check_repeated_rows, plan_import, split_into_chunks
 from fieldteller.imports.report import FileError, ImportReport, ImportRow
-from fieldteller.imports.rows import BankFacts, create_cell_parsers, parse_record
+from fieldteller.imports.rows import ReferenceData, create_cell_parsers, parse_record
 from fieldteller.imports.tables import read_table
 from fieldteller.ledger.models import (
     OPENING_BALANCES_ACCOUNT_ID,
@@ -44,7 +44,7 @@ def preview_import(
 ) -> ImportReport:
     """Report what `import_customers` would do with a CSV or XLSX file."""
     report = ImportReport()
-    rows = _parse_file(_load_bank_facts(database), content, report, report_progress)
+    rows = _parse_file(_load_reference_data(database), content, report, report_progress)
     with database.read() as db:
         plan_import(db, rows, report)
     return report
@@ -58,10 +58,10 @@ def import_customers(
 ) -> ImportReport:
     """Store the file's new customers and accounts, unless the report holds a problem."""
     report = ImportReport()
-    facts = _load_bank_facts(database)
-    rows = _parse_file(facts, content, report, report_progress)
+    reference_data = _load_reference_data(database)
+    rows = _parse_file(reference_data, content, report, report_progress)
     with database.write() as db:
-        _check_currency_is_unchanged(db, facts.bank, report)
+        _check_currency_is_unchanged(db, reference_data.bank, report)
         plan = plan_import(db, rows, report)
         if report.problem_count or not plan.new_accounts:
             return report
@@ -80,9 +80,9 @@ def import_customers(
     return report
 
 
-def _load_bank_facts(database: Database) -> BankFacts:
+def _load_reference_data(database: Database) -> ReferenceData:
     with database.read() as db:
-        return BankFacts(get_bank(db), list_branches(db), get_current_business_date(db))
+        return ReferenceData(get_bank(db), list_branches(db), get_current_business_date(db))
 
 
 def _check_currency_is_unchanged(db: Session, bank_at_start: Bank, report: ImportReport) -> None:
@@ -93,13 +93,13 @@ def _check_currency_is_unchanged(db: Session, bank_at_start: Bank, report: Impor
 
 
 def _parse_file(
-    facts: BankFacts, content: bytes, report: ImportReport, report_progress: ProgressCallback
+    reference_data: ReferenceData, content: bytes, report: ImportReport, report_progress: ProgressCallback
 ) -> list[ImportRow]:
     try:
         table = read_table(content)
         if not table.records:
             raise FileError("The file has no rows below its header.")
-        parsers = create_cell_parsers(table.records, facts)
+        parsers = create_cell_parsers(table.records, reference_data)
     except FileError as error:
         report.add_problem(None, None, str(error))
         return []

@@ -1,9 +1,10 @@
 """One worker's subscriptions, and the task that polls the database while there are any."""
 
 import asyncio
-import logging
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
+
+import structlog
 
 from fieldteller.database import Database
 from fieldteller.live.schemas import Topic
@@ -11,7 +12,7 @@ from fieldteller.live.service import TopicPoller
 
 POLL_INTERVAL_SECONDS = 1.0
 
-logger = logging.getLogger(__name__)
+logger = structlog.get_logger()
 
 
 class Subscription:
@@ -72,7 +73,7 @@ class LiveHub:
             try:
                 await self._publish_topics(poller)
             except Exception:
-                logger.exception("live update poll failed with socket_count=%d", len(self._subscriptions))
+                logger.exception("live_poll_failed", socket_count=len(self._subscriptions))
             await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
     async def _publish_topics(self, poller: TopicPoller) -> None:

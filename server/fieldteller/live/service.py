@@ -1,4 +1,4 @@
-"""Works out which topics are stale for each connected session."""
+"""Determines which topics are stale for each connected session."""
 
 from collections import defaultdict
 from collections.abc import Collection
@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from fieldteller.agents.models import Agent, AgentRole
 from fieldteller.auth.models import AgentSession
+from fieldteller.auth.sessions import IS_SESSION_OPEN
 from fieldteller.bank.models import Branch
 from fieldteller.clock import get_utc_now
 from fieldteller.database import Database
@@ -39,12 +40,8 @@ def list_session_channels(db: Session, session_ids: Collection[str]) -> dict[str
     rows = db.connection().execute(
         select(AgentSession.id, Agent.id, Agent.role, Agent.branch_id)
         .join(Agent, Agent.id == AgentSession.agent_id)
-        .where(
-            AgentSession.id.in_(session_ids),
-            AgentSession.ends_at > get_utc_now(),
-            ~AgentSession.is_revoked,
-            Agent.is_active,
-        )
+        .where(AgentSession.id.in_(session_ids), IS_SESSION_OPEN),
+        {"now": get_utc_now()},
     )
     channels_by_session_id = {}
     for session_id, agent_id, role, branch_id in rows:

@@ -22,16 +22,16 @@ class BodyLimitMiddleware:
 
         async def send_or_replace(message: Message) -> None:
             nonlocal is_replaced
-            if _is_plain_text_refusal(message):
+            if _is_plain_text_413(message):
                 is_replaced = True
-                await _create_refusal(scope["path"])(scope, receive, send)
+                await _create_413_response(scope["path"])(scope, receive, send)
             elif not is_replaced:
                 await send(message)
 
         await self.app(scope, receive, send_or_replace)
 
 
-def _is_plain_text_refusal(message: Message) -> bool:
+def _is_plain_text_413(message: Message) -> bool:
     return (
         message["type"] == "http.response.start"
         and message["status"] == 413
@@ -39,7 +39,7 @@ def _is_plain_text_refusal(message: Message) -> bool:
     )
 
 
-def _create_refusal(path: str) -> Response:
+def _create_413_response(path: str) -> Response:
     if path.startswith(f"{BASE_PATH}/"):
         return render_error_page(413)
     return create_error_response(ApiError(ErrorCode.PAYLOAD_TOO_LARGE, "the request body exceeds its limit"))

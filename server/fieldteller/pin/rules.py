@@ -1,4 +1,4 @@
-"""Which PINs an agent may choose."""
+"""Validates a new PIN."""
 
 from itertools import pairwise
 

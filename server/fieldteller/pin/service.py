@@ -1,6 +1,6 @@
 """PIN setup, verification, change and lockout."""
 
-from sqlalchemy import exists, select, update
+from sqlalchemy import update
 from sqlalchemy.orm import Session
 
 from fieldteller.agents.models import Agent
@@ -17,6 +17,7 @@ from fieldteller.pin.enrolments import create_enrolment
 from fieldteller.pin.proofs import create_pin_proof
 from fieldteller.pin.rules import validate_new_pin
 from fieldteller.pin.schemas import Enrolment, PinChangeRequest, PinVerification, PinVerifyRequest
+from fieldteller.records import has_rows
 
 MAX_PIN_FAILURE_COUNT = 5
 
@@ -117,8 +118,8 @@ def _apply_lockout(db: Session, agent: Agent, session_id: str) -> None:
     """End this session and older ones. A newer session is a full sign-in, which already unlocked."""
     signed_in_at = db.get_one(AgentSession, session_id).created_at
     end_sessions(db, agent.id, AgentSession.created_at <= signed_in_at)
-    has_newer_session = db.scalar(
-        select(exists().where(AgentSession.agent_id == agent.id, AgentSession.created_at > signed_in_at))
+    has_newer_session = has_rows(
+        db, AgentSession, AgentSession.agent_id == agent.id, AgentSession.created_at > signed_in_at
     )
     if not has_newer_session:
         agent.locked_at = get_utc_now()

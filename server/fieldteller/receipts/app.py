@@ -1,24 +1,18 @@
 """Builds the receipt check, a separate application with HTML errors that is mounted at /r."""
 
-import structlog
 from fastapi import FastAPI, Request, Response
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from fieldteller.errors import ApiError, ErrorCode
 from fieldteller.receipts.pages import INVALID, TOO_MANY_REQUESTS, UNAVAILABLE, render_outcome
 from fieldteller.receipts.routes import load_bank, router
 from fieldteller.receipts.service import ADDRESS_LIMIT
-
-logger = structlog.get_logger()
+from fieldteller.storage_errors import register_unavailable_handler
+from fieldteller.telemetry import DISABLED_TELEMETRY
 
 
 def create_receipts_app(parent: FastAPI) -> FastAPI:
-    app = FastAPI(
-        openapi_url=None,
-        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
-    )
+    app = FastAPI(openapi_url=None, telemetry=DISABLED_TELEMETRY)
     app.state = parent.state
     app.include_router(router)
 
@@ -34,15 +28,9 @@ def create_receipts_app(parent: FastAPI) -> FastAPI:
     async def handle_http_exception(_request: Request, error: HTTPException) -> Response:
         return render_outcome(INVALID._replace(status_code=error.status_code))
 
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(PoolTimeoutError)
-    @app.exception_handler(OSError)
-    async def handle_storage_error(_request: Request, error: Exception) -> Response:
-        logger.error("storage_unavailable", error_type=type(getattr(error, "orig", error)).__name__)
-        return render_outcome(UNAVAILABLE)
-
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:
         return render_outcome(UNAVAILABLE._replace(status_code=500))
 
+    register_unavailable_handler(app, lambda: render_outcome(UNAVAILABLE))
     return app

@@ -61,8 +61,8 @@ class BaseForm(Form):
         return self.is_submitted and bool(self.validate())
 
     @contextmanager
-    def catch_refusal(self, field_names_by_code: Mapping[str, str] | None = None) -> Iterator[None]:
-        """Show a service's refusal beside its field, or above the form when it names none."""
+    def catch_api_error(self, field_names_by_code: Mapping[str, str] | None = None) -> Iterator[None]:
+        """Show a service's error beside its field, or above the form when it names none."""
         try:
             yield
         except ApiError as error:

@@ -25,7 +25,7 @@ def list_administrators(view: SignedInView) -> Response:
 def invite_administrator(view: SignedInView) -> Response:
     form = PersonForm(view.form_data, view.bank)
     if form.validate_submission():
-        with form.catch_refusal(), view.context.database.write() as db:
+        with form.catch_api_error(), view.context.database.write() as db:
             service.invite_administrator(
                 db, view.context.settings, AdministratorFields(**form.data), view.administrator.id
             )
@@ -37,7 +37,7 @@ def invite_administrator(view: SignedInView) -> Response:
 def change_password(view: SignedInView, client_address: ClientAddress) -> Response:
     form = PasswordChangeForm(view.form_data, view.bank)
     if form.validate_submission():
-        with form.catch_refusal():
+        with form.catch_api_error():
             session_token = service.change_password(
                 view.context,
                 view.administrator,

@@ -12,6 +12,7 @@ from fieldteller.bank.branches import list_branches
 from fieldteller.bank.service import get_current_business_date
 from fieldteller.invitations.service import list_invited_user_ids
 from fieldteller.pagination import PageQuery
+from fieldteller.records import get_record
 from fieldteller.reports import collections
 from fieldteller.reports.cash import get_agent_cash, list_latest_handovers
 from fieldteller.schemas import Id
@@ -52,7 +53,7 @@ def list_agents(view: SignedInView) -> Response:
 def invite_agent(view: SignedInView) -> Response:
     form = _create_agent_form(view, None)
     if form.validate_submission():
-        with form.catch_refusal(), view.context.database.write() as db:
+        with form.catch_api_error(), view.context.database.write() as db:
             agent = administration.invite_agent(
                 db, view.context.settings, AgentFields(**form.data), view.administrator.id
             )
@@ -63,7 +64,7 @@ def invite_agent(view: SignedInView) -> Response:
 @router.get("/{agent_id}")
 def show_agent(view: SignedInView, agent_id: Id) -> Response:
     with view.context.database.read() as db:
-        agent = administration.get_agent(db, agent_id)
+        agent = get_record(db, Agent, agent_id)
         today = get_current_business_date(db)
         totals_by_date = collections.get_totals_by_date(db, today, CHART_DAY_COUNT, agent_id)
         recent_page = fetch_transaction_page(
@@ -89,10 +90,10 @@ def show_agent(view: SignedInView, agent_id: Id) -> Response:
 @router.api_route("/{agent_id}/edit", methods=FORM_METHODS)
 def edit_agent(view: SignedInView, agent_id: Id) -> Response:
     with view.context.database.read() as db:
-        agent = administration.get_agent(db, agent_id)
+        agent = get_record(db, Agent, agent_id)
     form = _create_agent_form(view, agent)
     if form.validate_submission():
-        with form.catch_refusal(), view.context.database.write() as db:
+        with form.catch_api_error(), view.context.database.write() as db:
             administration.update_agent(
                 db, view.context.settings, agent_id, AgentFields(**form.data), view.administrator.id
             )

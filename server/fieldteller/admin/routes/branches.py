@@ -5,7 +5,9 @@ from fieldteller.admin.forms.team import BranchForm, NewBranchForm
 from fieldteller.admin.views import FORM_METHODS, SignedInView
 from fieldteller.agents.directory import list_agents
 from fieldteller.bank import branches
+from fieldteller.bank.models import Branch
 from fieldteller.bank.service import get_current_business_date
+from fieldteller.records import get_record
 from fieldteller.reports.collections import get_totals_by_branch_id
 from fieldteller.schemas import Id
 
@@ -27,7 +29,7 @@ def list_branches(view: SignedInView) -> Response:
 def add_branch(view: SignedInView) -> Response:
     form = NewBranchForm(view.form_data, view.bank)
     if form.validate_submission():
-        with form.catch_refusal(), view.context.database.write() as db:
+        with form.catch_api_error(), view.context.database.write() as db:
             branches.add_branch(db, form.name.data, view.administrator.id)
             return view.redirect("/branches", "branch_added")
     return view.render("branches/form.html", form=form, branch=None)
@@ -36,12 +38,12 @@ def add_branch(view: SignedInView) -> Response:
 @router.api_route("/{branch_id}", methods=FORM_METHODS)
 def edit_branch(view: SignedInView, branch_id: Id) -> Response:
     with view.context.database.read() as db:
-        branch = branches.get_branch(db, branch_id)
+        branch = get_record(db, Branch, branch_id)
         supervisors = [agent for agent in list_agents(db) if branches.can_cover_branch(agent, branch_id)]
     form = BranchForm(view.form_data, view.bank, branch)
     form.covering_supervisor_id.choices = create_record_choices(supervisors, "Nobody")
     if form.validate_submission():
-        with form.catch_refusal(), view.context.database.write() as db:
+        with form.catch_api_error(), view.context.database.write() as db:
             branches.update_branch(
                 db, branch_id, form.name.data, form.covering_supervisor_id.data, view.administrator.id
             )

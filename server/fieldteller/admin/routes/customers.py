@@ -4,14 +4,15 @@ from fieldteller.admin.forms.base import create_record_choices
 from fieldteller.admin.forms.customers import CustomerForm, CustomerSearchForm
 from fieldteller.admin.views import FORM_METHODS, SignedInView
 from fieldteller.agents.models import Agent
-from fieldteller.bank.branches import get_branch, list_branches
+from fieldteller.bank.branches import list_branches
+from fieldteller.bank.models import Branch
 from fieldteller.customers import administration
-from fieldteller.customers.models import AccountStatus, Customer
+from fieldteller.customers.models import Account, AccountStatus, Customer
 from fieldteller.customers.schemas import CustomerFields
 from fieldteller.customers.search import MAX_RESULT_COUNT
-from fieldteller.customers.service import get_customer
 from fieldteller.ledger.service import get_balances
 from fieldteller.pagination import PageQuery
+from fieldteller.records import get_record
 from fieldteller.reports.statements import fetch_statement_page
 from fieldteller.schemas import Id
 from fieldteller.transactions.filters import create_filter_conditions
@@ -48,12 +49,12 @@ def list_customers(view: SignedInView) -> Response:
 def show_customer(view: SignedInView, customer_id: Id) -> Response:
     conditions = create_filter_conditions(TransactionFilter(customer_id=customer_id))
     with view.context.database.read() as db:
-        customer = get_customer(db, customer_id)
+        customer = get_record(db, Customer, customer_id)
         accounts = administration.get_accounts_by_customer_id(db, [customer_id])[customer_id]
         return view.render(
             "customers/detail.html",
             customer=customer,
-            branch=get_branch(db, customer.branch_id),
+            branch=get_record(db, Branch, customer.branch_id),
             registering_agent=db.get(Agent, customer.created_by) if customer.created_by else None,
             accounts=accounts,
             balances=get_balances(db, [account.id for account in accounts]),
@@ -66,11 +67,11 @@ def show_customer(view: SignedInView, customer_id: Id) -> Response:
 @router.api_route("/{customer_id}/edit", methods=FORM_METHODS)
 def correct_customer(view: SignedInView, customer_id: Id) -> Response:
     with view.context.database.read() as db:
-        customer = get_customer(db, customer_id)
+        customer = get_record(db, Customer, customer_id)
         form = CustomerForm(view.form_data, view.bank, customer)
         form.branch_id.choices = create_record_choices(list_branches(db), "Choose a branch")
     if form.validate_submission():
-        with form.catch_refusal(), view.context.database.write() as db:
+        with form.catch_api_error(), view.context.database.write() as db:
             administration.correct_customer(
                 db, customer_id, CustomerFields(**form.data), form.branch_id.data, view.administrator.id
             )
@@ -81,12 +82,12 @@ def correct_customer(view: SignedInView, customer_id: Id) -> Response:
 @router.get("/accounts/{account_id}/statement")
 def show_statement(view: SignedInView, account_id: Id) -> Response:
     with view.context.database.read() as db:
-        account = administration.get_account_by_id(db, account_id)
+        account = get_record(db, Account, account_id)
         lines, next_cursor = fetch_statement_page(db, account_id, view.get_page_query())
         return view.render(
             "customers/statement.html",
             account=account,
-            customer=get_customer(db, account.customer_id),
+            customer=get_record(db, Customer, account.customer_id),
             balance_minor=get_balances(db, [account_id])[account_id],
             lines=lines,
             next_cursor=next_cursor,

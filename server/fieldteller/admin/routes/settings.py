@@ -23,7 +23,7 @@ def show_settings(view: SignedInView) -> Response:
 def edit_branding(view: SignedInView) -> Response:
     form = BrandingForm(view.form_data, view.bank, view.bank)
     if form.validate_submission():
-        with form.catch_refusal({ErrorCode.INVALID_IMAGE: "logo", ErrorCode.IMAGE_TOO_LARGE: "logo"}):
+        with form.catch_api_error({ErrorCode.INVALID_IMAGE: "logo", ErrorCode.IMAGE_TOO_LARGE: "logo"}):
             logo = form.files.get("logo")
             logo_png = normalise_image(logo.file.read(), "PNG", LOGO_EDGE_PIXELS) if logo else None
             with view.context.database.write() as db:
@@ -53,7 +53,7 @@ def edit_region(view: SignedInView) -> Response:
             minor_units=int(form.data.get("minor_units", bank.minor_units)),
             time_zone=form.time_zone.data,
         )
-        with form.catch_refusal(), view.context.database.write() as db:
+        with form.catch_api_error(), view.context.database.write() as db:
             administration.update_region(db, fields, view.administrator.id)
             return view.redirect("/settings/region", "saved")
     return view.render(

@@ -20,7 +20,7 @@ _ID_ADAPTER = TypeAdapter(Id)
 def start_sign_in(view: PublicView, client_address: ClientAddress) -> Response:
     form = SignInForm(view.form_data, view.bank)
     if form.validate_submission():
-        with form.catch_refusal():
+        with form.catch_api_error():
             challenge_id = challenges.start_sign_in(
                 view.context, Audience.BACK_OFFICE, form.email.data, form.password.data, client_address
             )
@@ -35,7 +35,7 @@ def complete_sign_in(view: PublicView) -> Response:
     form = CodeForm(view.form_data, view.bank)
     challenge_id = _get_challenge_id(view)
     if form.validate_submission():
-        with form.catch_refusal({ErrorCode.WRONG_CODE: "code"}):
+        with form.catch_api_error({ErrorCode.WRONG_CODE: "code"}):
             session_token = sessions.complete_sign_in(view.context, challenge_id, form.code.data)
             response = view.redirect("/")
             view.set_cookie(response, cookies.SESSION_COOKIE, session_token)
@@ -47,7 +47,7 @@ def complete_sign_in(view: PublicView) -> Response:
 @router.post("/sign-in/resend", dependencies=SIGN_IN_DEPENDENCIES)
 def resend_code(view: PublicView) -> Response:
     form = CodeForm(None, view.bank)
-    with form.catch_refusal():
+    with form.catch_api_error():
         challenges.resend_code(view.context, Audience.BACK_OFFICE, _get_challenge_id(view))
     return (
         view.render("sign_in/code.html", form=form)
