@@ -26,9 +26,14 @@ export function getContrastRatio(firstColor: string, secondColor: string): numbe
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-/** Scales each channel towards black; `fraction` is in [0, 1]. */
+/** Keeps the hue and as much chroma as fits, so a pale colour does not turn grey. `fraction` is in [0, 1]. */
 export function darkenColor(color: string, fraction: number): string {
-  const channels = parseHexColor(color).map((channel) => Math.round(channel * (1 - fraction)));
+  const rgb = parseHexColor(color);
+  const maxChannel = Math.max(...rgb);
+  const chroma = maxChannel - Math.min(...rgb);
+  const darkenedMax = maxChannel * (1 - fraction);
+  const chromaScale = chroma > darkenedMax ? darkenedMax / chroma : 1;
+  const channels = rgb.map((channel) => Math.round(darkenedMax - (maxChannel - channel) * chromaScale));
   return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`.toUpperCase();
 }
 

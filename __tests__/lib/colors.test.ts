@@ -11,6 +11,10 @@ it('keeps a colour that is already legible', () => {
   expect(ensureContrast('#0F4C3A', colors.background)).toBe('#0F4C3A');
 });
 
+it('keeps the saturation of a pale colour', () => {
+  expect(ensureContrast('#FFF6B3', colors.background)).toBe('#706724');
+});
+
 it('darkens any colour to a contrast of 4.5:1', () => {
   fc.assert(
     fc.property(fc.integer({ min: 0, max: 0xffffff }), (rgb) => {

@@ -12,7 +12,9 @@ export function AgentIdentity() {
     <View style={styles.identity}>
       <Avatar name={agent.name} size={56} />
       <View style={styles.text}>
-        <Text variant="heading">{agent.name}</Text>
+        <Text variant="heading" numberOfLines={3}>
+          {agent.name}
+        </Text>
         <Pill tone="brand" label={agent.role === 'supervisor' ? 'Supervisor' : 'Field agent'} />
       </View>
     </View>

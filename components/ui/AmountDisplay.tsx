@@ -20,6 +20,7 @@ const DIGIT_WIDTH_EM = 0.6;
 const SEPARATOR_WIDTH_EM = 0.32;
 const LETTER_WIDTH_EM = 0.86;
 const MAX_FONT_SCALE = 1.4;
+const MIN_CURRENCY_FONT_SIZE = 12;
 
 function estimateWidthEm(text: string): number {
   return [...text].reduce((width, character) => {
@@ -45,6 +46,7 @@ export function AmountDisplay({
   const widthEm =
     estimateWidthEm(currency) * currencyScale + estimateWidthEm(NO_BREAK_SPACE + digits + padding);
   const fontSize = width > 0 ? Math.min(preferredFontSize, Math.floor(width / widthEm)) : preferredFontSize;
+  const currencyFontSize = Math.max(fontSize * currencyScale, MIN_CURRENCY_FONT_SIZE);
   const prefixColor = currencyColor ?? (size === 'large' ? color : colors.secondary);
 
   return (
@@ -55,7 +57,7 @@ export function AmountDisplay({
         numberOfLines={1}
         style={[styles.amount, { color, fontSize, textAlign: align }]}
       >
-        <NativeText style={{ color: prefixColor, fontSize: fontSize * currencyScale }}>{currency}</NativeText>
+        <NativeText style={{ color: prefixColor, fontSize: currencyFontSize }}>{currency}</NativeText>
         {currency && NO_BREAK_SPACE}
         {digits}
         {padding ? <NativeText style={styles.padding}>{padding}</NativeText> : null}

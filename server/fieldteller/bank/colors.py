@@ -7,8 +7,14 @@ DARKENING_STEP_COUNT = 50
 
 
 def darken_color(color: str, fraction: float) -> str:
-    """Scale each channel of `#RRGGBB` toward black. `fraction` is in [0, 1]."""
-    return "#" + bytes(round(channel * (1 - fraction)) for channel in bytes.fromhex(color[1:])).hex().upper()
+    """Darken `#RRGGBB` by `fraction`, in [0, 1], keeping its hue and as much chroma as fits."""
+    rgb = bytes.fromhex(color[1:])
+    max_channel = max(rgb)
+    chroma = max_channel - min(rgb)
+    darkened_max = max_channel * (1 - fraction)
+    chroma_scale = darkened_max / chroma if chroma > darkened_max else 1
+    channels = bytes(round(darkened_max - (max_channel - channel) * chroma_scale) for channel in rgb)
+    return "#" + channels.hex().upper()
 
 
 def calculate_contrast_ratio(first_color: str, second_color: str) -> float:

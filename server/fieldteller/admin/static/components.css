@@ -279,6 +279,9 @@ tr:has(.row-link):hover,
 .summary .large-amount {
   font-size: min(46px, 10cqi);
 }
+.summary .large-amount.is-long {
+  font-size: min(46px, 7cqi);
+}
 .stat {
   display: flex;
   align-items: center;

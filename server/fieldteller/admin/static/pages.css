@@ -35,7 +35,7 @@ progress {
   display: block;
   width: 120px;
   height: 6px;
-  margin-top: 6px;
+  margin: 6px 0 0 auto;
   overflow: hidden;
   border: 0;
   border-radius: 3px;

@@ -79,7 +79,8 @@
 {% macro link(label, path) %}<a class="link" href="{{ path }}">{{ label }}</a>{% endmacro %}
 
 {% macro large_amount(amount_minor) %}
-<p class="large-amount"><span>{{ bank.currency }}</span> {{ amount_minor | amount }}</p>
+{% set amount = amount_minor | amount %}
+<p class="large-amount {{ 'is-long' if amount | length > 14 else '' }}"><span>{{ bank.currency }}</span> {{ amount }}</p>
 {% endmacro %}
 
 {% macro stat(icon_name, label, value, note=none, tone="brand") %}
