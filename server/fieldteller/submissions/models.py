@@ -31,6 +31,7 @@ class Submission(Base):
         Index(None, "branch_id", "status", "created_at", "id"),
         Index(None, "branch_id", "decided_at", "id"),
         Index(None, "agent_id", "created_at", "id"),
+        Index(None, "agent_id", "status", "created_at", "id"),
         Index(None, "decided_at", "id"),
     )
 

@@ -392,6 +392,11 @@ def upgrade() -> None:
             unique=False,
         )
         batch_op.create_index(
+            batch_op.f("ix_submissions_agent_id_status_created_at_id"),
+            ["agent_id", "status", "created_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
             batch_op.f("ix_submissions_branch_id_decided_at_id"),
             ["branch_id", "decided_at", "id"],
             unique=False,
