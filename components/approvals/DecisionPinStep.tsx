@@ -1,5 +1,6 @@
 import { PinApproval } from '@/components/pin/PinApproval';
 import { getKindView } from '@/components/submissions/kinds';
+import { RepeatTapGuard } from '@/components/ui/RepeatTapGuard';
 import { Screen } from '@/components/ui/Screen';
 import type { DecisionFlow } from '@/hooks/approvals/useDecisionFlow';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -18,13 +19,16 @@ export function DecisionPinStep({ submission, fields, flow }: DecisionPinStepPro
   const amountPhrase = 'amountMinor' in submission ? ` of ${formatMoney(submission.amountMinor)}` : '';
 
   return (
-    <Screen title={title} onBack={flow.goBack}>
-      <PinApproval
-        mode="online"
-        purpose={`to ${fields.decision} the ${noun}${amountPhrase} for ${getSubject(submission)}`}
-        emphasis={fields.decision}
-        onApproved={(pinProof) => flow.sendDecision({ ...fields, pinProof })}
-      />
-    </Screen>
+    <>
+      <Screen title={title} onBack={flow.goBack}>
+        <PinApproval
+          mode="online"
+          purpose={`to ${fields.decision} the ${noun}${amountPhrase} for ${getSubject(submission)}`}
+          emphasis={fields.decision}
+          onApproved={(pinProof) => flow.sendDecision({ ...fields, pinProof })}
+        />
+      </Screen>
+      <RepeatTapGuard />
+    </>
   );
 }

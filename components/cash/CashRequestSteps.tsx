@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getRequestHref } from '@/components/cash/routes';
-import { RepeatTapGuard } from '@/components/payment/RepeatTapGuard';
 import { PinApproval } from '@/components/pin/PinApproval';
 import { getKindView } from '@/components/submissions/kinds';
 import { SubmissionStatusPill } from '@/components/submissions/StatusPill';
@@ -14,6 +13,7 @@ import { DetailRow } from '@/components/ui/DetailRow';
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { RepeatTapGuard } from '@/components/ui/RepeatTapGuard';
 import { ResultHeader } from '@/components/ui/ResultHeader';
 import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/theme';

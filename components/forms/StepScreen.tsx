@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { RepeatTapGuard } from '@/components/payment/RepeatTapGuard';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { RepeatTapGuard } from '@/components/ui/RepeatTapGuard';
 import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/theme';
 import type { Stepper } from '@/hooks/forms/useStepperForm';

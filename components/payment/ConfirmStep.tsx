@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import { ConfirmSummary } from '@/components/payment/ConfirmSummary';
 import { PaymentScreen } from '@/components/payment/PaymentScreen';
-import { RepeatTapGuard } from '@/components/payment/RepeatTapGuard';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { RepeatTapGuard } from '@/components/ui/RepeatTapGuard';
 import { useLimitMessage } from '@/hooks/payment/useLimitMessage';
 import { useRecentDuplicate } from '@/hooks/queue/useRecentDuplicate';
 import { useFormatters } from '@/hooks/useFormatters';

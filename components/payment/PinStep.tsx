@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { PaymentScreen } from '@/components/payment/PaymentScreen';
-import { RepeatTapGuard } from '@/components/payment/RepeatTapGuard';
+import { RepeatTapGuard } from '@/components/ui/RepeatTapGuard';
 import type { Transaction } from '@/lib/api/types';
 
 interface PinStepProps {

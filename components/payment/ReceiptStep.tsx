@@ -1,11 +1,11 @@
 import { type ComponentProps, useEffect } from 'react';
 
-import { RepeatTapGuard } from '@/components/payment/RepeatTapGuard';
 import { ShareReceiptButton } from '@/components/receipt/ShareReceiptButton';
 import { ShareReceiptError } from '@/components/receipt/ShareReceiptError';
 import { TransactionReceipt } from '@/components/receipt/TransactionReceipt';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { RepeatTapGuard } from '@/components/ui/RepeatTapGuard';
 import { ResultHeader } from '@/components/ui/ResultHeader';
 import { Screen } from '@/components/ui/Screen';
 import { useAdapters } from '@/context/AdaptersContext';

@@ -1,7 +1,7 @@
-import { RepeatTapGuard } from '@/components/payment/RepeatTapGuard';
 import { TransferSummary } from '@/components/transfer/TransferSummary';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { RepeatTapGuard } from '@/components/ui/RepeatTapGuard';
 import { ResultHeader } from '@/components/ui/ResultHeader';
 import { Screen } from '@/components/ui/Screen';
 import { useFormatters } from '@/hooks/useFormatters';

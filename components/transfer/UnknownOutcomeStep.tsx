@@ -1,9 +1,9 @@
-import { RepeatTapGuard } from '@/components/payment/RepeatTapGuard';
 import { TransferSummary } from '@/components/transfer/TransferSummary';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { RepeatTapGuard } from '@/components/ui/RepeatTapGuard';
 import { ResultHeader } from '@/components/ui/ResultHeader';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
