@@ -40,7 +40,11 @@ export function ReversalRequest({ transactionId }: { transactionId: string }) {
   if (!transaction) {
     return (
       <CashRequestSteps {...stepProps}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonList rowCount={2} />}
+        {error ? (
+          <ErrorState title="This transaction could not be loaded" error={error} onRetry={refetch} />
+        ) : (
+          <SkeletonList rowCount={2} />
+        )}
       </CashRequestSteps>
     );
   }

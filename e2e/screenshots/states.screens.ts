@@ -115,6 +115,10 @@ test('empty lists and a forbidden record', async ({ page, device, signInToApi, c
   await expect(device.getText('could not be loaded')).toBeVisible();
   await captureScreen('approval-forbidden');
 
+  await page.route('**/approvals/counts', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, body: (await response.text()).replace(/\d+/g, '0') });
+  });
   await page.route(/\/(approvals|submissions|merchants)(\?|$)/, (route) =>
     route.request().resourceType() === 'document'
       ? route.continue()
