@@ -21,6 +21,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
+  workers: '75%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
