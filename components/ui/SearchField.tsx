@@ -22,7 +22,7 @@ export function SearchField({ isLoading = false, ...props }: SearchFieldProps) {
       autoCorrect={false}
       enterKeyHint="search"
       maxLength={100}
-      maxFontSizeMultiplier={1.25}
+      maxFontSizeMultiplier={1.15}
       trailing={
         <>
           {isLoading ? <ActivityIndicator aria-label="Searching" color={colors.secondary} /> : null}
