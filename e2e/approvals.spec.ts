@@ -57,6 +57,23 @@ test('an item that another supervisor decides leaves an open list', async ({ dev
   await expect(device.getButton(/^Winnie Akinyi/)).toBeHidden();
 });
 
+test('a double tap on the rejection’s Continue types no PIN digit', async ({ page, device }) => {
+  await page.clock.install();
+  await openApprovals(device);
+  await device.getButton(/^Winnie Akinyi/).click();
+  await device.getButton(/^Reject$/).click();
+  await device.getField('Reason').fill('ID has expired.');
+  const continueButton = device.getButton(/^Continue$/);
+  await continueButton.click({ trial: true });
+
+  await page.clock.pauseAt(Date.now() + 10_000);
+  await continueButton.click({ clickCount: 2 });
+  await page.clock.resume();
+
+  await device.enterPin('1');
+  await expect(page.getByLabel('1 of 6 digits entered')).toBeVisible();
+});
+
 test('an approval whose response is lost shows as approved and opens one account', async ({
   device,
   server,
