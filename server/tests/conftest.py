@@ -97,3 +97,9 @@ def supervisor(factory):
 def account(factory):
     """An empty, active account of a customer in the default branch."""
     return factory.create_account()
+
+
+@pytest.fixture
+def collection(device, account):
+    """A posted collection of 200.00, by `device` into `account`."""
+    return device.collect_cash(account, 200_00).json()

@@ -4,12 +4,10 @@ import pytest
 
 from fieldteller.customers.accounts import calculate_luhn_digit
 from fieldteller.customers.models import Account
+from tests.support.responses import get_error, get_field_error, list_item_ids
 from tests.support.submissions import (
     approve_submission,
     create_opening_body,
-    get_error,
-    get_field_error,
-    list_item_ids,
     reject_submission,
     submit_opening,
 )

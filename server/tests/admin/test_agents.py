@@ -129,7 +129,7 @@ def test_action_is_audited(browser, factory, action, expected_event):
 
 
 @pytest.mark.parametrize("action", ["deactivate", "reset-password", "phone-lost"])
-def test_action_stops_the_password(browser, factory, client, action):
+def test_action_invalidates_the_password(browser, factory, client, action):
     agent = factory.create_agent()
 
     browser.post(f"/agents/{agent.id}/{action}")

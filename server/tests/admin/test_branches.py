@@ -14,7 +14,7 @@ def supervisor(factory):
     return factory.create_agent(role="supervisor")
 
 
-def set_cover(browser, branch, agent):
+def assign_covering_supervisor(browser, branch, agent):
     return browser.post(f"/branches/{branch.id}", name=branch.name, covering_supervisor_id=agent.id)
 
 
@@ -40,31 +40,33 @@ def test_rename_is_audited(browser, branch, factory):
 
 
 def test_supervisor_of_another_branch_can_cover(browser, branch, supervisor, factory):
-    set_cover(browser, branch, supervisor)
+    assign_covering_supervisor(browser, branch, supervisor)
 
     assert reload_record(factory, branch).covering_supervisor_id == supervisor.id
 
 
 def test_supervisor_cannot_cover_their_own_branch(browser, supervisor, factory):
     assert "covering_supervisor_id" in get_field_errors(
-        set_cover(browser, factory.default_branch, supervisor)
+        assign_covering_supervisor(browser, factory.default_branch, supervisor)
     )
 
 
 def test_agent_cannot_cover(browser, branch, factory):
-    assert "covering_supervisor_id" in get_field_errors(set_cover(browser, branch, factory.create_agent()))
+    assert "covering_supervisor_id" in get_field_errors(
+        assign_covering_supervisor(browser, branch, factory.create_agent())
+    )
 
 
-def test_deactivation_ends_the_cover(browser, branch, supervisor, factory):
-    set_cover(browser, branch, supervisor)
+def test_deactivation_unassigns_the_covering_supervisor(browser, branch, supervisor, factory):
+    assign_covering_supervisor(browser, branch, supervisor)
 
     browser.post(f"/agents/{supervisor.id}/deactivate")
 
     assert reload_record(factory, branch).covering_supervisor_id is None
 
 
-def test_demotion_ends_the_cover(browser, branch, supervisor, factory):
-    set_cover(browser, branch, supervisor)
+def test_demotion_unassigns_the_covering_supervisor(browser, branch, supervisor, factory):
+    assign_covering_supervisor(browser, branch, supervisor)
     fields = {"name": supervisor.name, "email": supervisor.email, "branch_id": supervisor.branch_id}
 
     browser.post(f"/agents/{supervisor.id}/edit", role="agent", **fields)

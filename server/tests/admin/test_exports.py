@@ -17,7 +17,7 @@ from tests.support.submissions import (
 )
 
 
-def pick_cells(rows, *columns):
+def select_cells(rows, *columns):
     return [tuple(row[column] for column in columns) for row in rows]
 
 
@@ -29,14 +29,14 @@ def update_transactions(factory, **values):
 def test_posted_collection_is_exported(browser, device, account):
     transaction_id = device.collect_cash(account, 1_234_50).json()["id"]
 
-    cells = pick_cells(
+    cells = select_cells(
         browser.export_rows("transactions"), "transaction_id", "to_account", "amount", "currency"
     )
 
     assert cells == [(transaction_id, account.account_number, "1234.50", "USD")]
 
 
-def test_failed_collection_is_left_out(browser, device, factory):
+def test_failed_collection_is_omitted(browser, device, factory):
     device.collect_cash(factory.create_account(status="frozen"))
 
     assert browser.export_rows("transactions") == []
@@ -50,7 +50,7 @@ def test_late_sync_is_exported_on_the_day_it_arrived(browser, device, account, c
 
     rows = browser.export_rows("transactions", str(arrived_at.date()), str(arrived_at.date()))
 
-    assert pick_cells(rows, "transaction_id", "business_date") == [
+    assert select_cells(rows, "transaction_id", "business_date") == [
         (collection["id"], collection["createdAt"][:10])
     ]
 
@@ -61,7 +61,7 @@ def test_later_reversal_is_exported_on_its_own_day(browser, device, account, fac
 
     rows = browser.export_rows("transactions", "2090-05-01", "2090-05-01")
 
-    assert pick_cells(rows, "event", "event_at") == [("reversal", "2090-05-01T09:00:00.000Z")]
+    assert select_cells(rows, "event", "event_at") == [("reversal", "2090-05-01T09:00:00.000Z")]
 
 
 def test_postings_and_reversals_are_in_time_order(browser, device, account, factory):
@@ -69,7 +69,7 @@ def test_postings_and_reversals_are_in_time_order(browser, device, account, fact
     update_transactions(factory, reversed_at=get_utc_now())
     device.collect_cash(account)
 
-    cells = pick_cells(browser.export_rows("transactions"), "event", "status")
+    cells = select_cells(browser.export_rows("transactions"), "event", "status")
 
     assert cells == [("posting", "reversed"), ("reversal", "reversed"), ("posting", "posted")]
 
@@ -85,7 +85,9 @@ def test_midnight_in_the_bank_time_zone_belongs_to_one_day(
     assert len(browser.export_rows("transactions", day, day)) == expected_count
 
 
-def test_rows_with_one_timestamp_survive_batch_boundaries(browser, device, account, client, monkeypatch):
+def test_rows_with_one_timestamp_are_exported_once_across_batches(
+    browser, device, account, client, monkeypatch
+):
     monkeypatch.setattr("fieldteller.exports.batches.BATCH_ROW_COUNT", 2)
     collections = [device.sign_collection(account) for _ in range(5)]
     client.post("/transactions/batch", json={"items": collections})
@@ -98,14 +100,14 @@ def test_rows_with_one_timestamp_survive_batch_boundaries(browser, device, accou
 def test_formula_in_a_reference_stays_text(browser, device, account):
     device.collect_cash(account, reference='=SUM(A1,"b")')
 
-    assert pick_cells(browser.export_rows("transactions"), "reference") == [('\'=SUM(A1,"b")',)]
+    assert select_cells(browser.export_rows("transactions"), "reference") == [('\'=SUM(A1,"b")',)]
 
 
-def test_customers_file_leaves_out_imported_customers(browser, device, factory):
+def test_customers_file_omits_imported_customers(browser, device, factory):
     factory.create_customer()
     factory.update_record(factory.create_customer(full_name="Zoë N'Diaye"), created_by=device.agent.id)
 
-    assert pick_cells(browser.export_rows("customers"), "full_name") == [("Zoë N'Diaye",)]
+    assert select_cells(browser.export_rows("customers"), "full_name") == [("Zoë N'Diaye",)]
 
 
 def test_accounts_file_holds_only_approved_openings(browser, device, account, factory):
@@ -114,7 +116,7 @@ def test_accounts_file_holds_only_approved_openings(browser, device, account, fa
     submit_opening(device, factory.create_customer().id)
     account_number = approve_submission(factory.create_supervisor_device(), opening).json()["accountNumber"]
 
-    cells = pick_cells(browser.export_rows("accounts"), "account_number", "id_number")
+    cells = select_cells(browser.export_rows("accounts"), "account_number", "id_number")
 
     assert cells == [(account_number, customer.id_number)]
 
@@ -126,7 +128,7 @@ def test_loans_file_holds_only_approved_loans(browser, device, account, factory)
     reject_submission(supervisor, submit_loan(device, merchant["id"], amountMinor=500_00))
     approve_submission(supervisor, submit_loan(device, merchant["id"]))
 
-    cells = pick_cells(browser.export_rows("loans"), "settlement_account", "amount", "instalment")
+    cells = select_cells(browser.export_rows("loans"), "settlement_account", "amount", "instalment")
 
     assert cells == [(account.account_number, "12000.00", "1066.19")]
 

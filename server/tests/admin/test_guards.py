@@ -13,41 +13,12 @@ from tests.support.back_office import Browser, add_administrator, get_text
 
 MARKUP = "<i>Ada</i>"
 FIELD_NAMES = [
-    *(
-        "q",
-        "cursor",
-        "token",
-        "preview",
-        "event",
-        "actor_id",
-        "agent_id",
-        "branch_id",
-        "role",
-        "type",
-        "status",
-    ),
-    *(
-        "date_from",
-        "date_to",
-        "date_of_birth",
-        "account_number",
-        "min_amount",
-        "name",
-        "email",
-        "password",
-        "code",
-    ),
-    *(
-        "full_name",
-        "phone",
-        "id_type",
-        "id_number",
-        "address",
-        "covering_supervisor_id",
-        "approval_limit_minor",
-    ),
-    *("transaction_limit_minor", "primary_color", "logo", "app_install_url", "currency", "minor_units"),
-    *("time_zone", "annual_rate_pct", "spreadsheet", "new_password", "current_password"),
+    *("q", "cursor", "token", "preview", "event", "actor_id", "agent_id", "branch_id", "role", "type"),
+    *("status", "date_from", "date_to", "date_of_birth", "account_number", "min_amount", "name", "email"),
+    *("password", "code", "full_name", "phone", "id_type", "id_number", "address", "covering_supervisor_id"),
+    *("approval_limit_minor", "transaction_limit_minor", "primary_color", "logo", "app_install_url"),
+    *("currency", "minor_units", "time_zone", "annual_rate_pct", "spreadsheet", "new_password"),
+    "current_password",
 ]
 
 
@@ -91,7 +62,7 @@ def pages(browser, record_ids):
 
 
 @pytest.mark.parametrize("method", ["GET", "POST"])
-def test_every_page_sends_an_agent_token_to_sign_in(device, method):
+def test_every_page_redirects_an_agent_token_to_sign_in(device, method):
     final_paths = {
         device.request(method, f"/admin{path}").url.path for path in list_paths(PAGE_ROUTERS, method)
     }
@@ -99,7 +70,7 @@ def test_every_page_sends_an_agent_token_to_sign_in(device, method):
     assert final_paths == {"/admin/sign-in"}
 
 
-def test_administrator_session_opens_no_api_route(browser):
+def test_administrator_session_is_refused_by_the_api(browser):
     headers = {"Authorization": f"Bearer {browser.client.cookies[SESSION_COOKIE]}"}
 
     assert browser.client.get("/approvals", headers=headers).status_code == 401
@@ -124,10 +95,13 @@ def test_every_post_form_holds_the_csrf_token(pages):
         assert page.text.count('method="post"') == page.text.count('name="csrf_token"'), path
 
 
-def test_every_page_has_a_strict_policy_and_is_not_stored(pages):
+def test_every_page_has_a_strict_content_security_policy(pages):
     for path, page in pages.items():
         assert page.headers["content-security-policy"].startswith("default-src 'none'"), path
-        assert page.headers["cache-control"] == "no-store", path
+
+
+def test_no_page_is_cached(pages):
+    assert {page.headers["cache-control"] for page in pages.values()} == {"no-store"}
 
 
 def test_no_page_has_inline_code_or_another_origin(pages):
@@ -192,5 +166,5 @@ def test_storage_failure_shows_an_html_page(browser, context, monkeypatch):
     assert "system is unavailable" in get_text(browser.get("/"))
 
 
-def test_openapi_file_leaves_out_the_back_office(client):
+def test_openapi_file_omits_the_back_office(client):
     assert [path for path in client.app.openapi()["paths"] if path.startswith("/admin")] == []

@@ -30,8 +30,13 @@ def get_confirm_path(response):
     return re.search(r"/import/[\w-]+/confirm", response.text).group()
 
 
-def test_preview_shows_the_totals_and_stores_no_account(browser, factory):
+def test_preview_shows_the_totals(browser):
     assert "Opening balances USD 1,200.50" in get_text(upload_row(browser))
+
+
+def test_preview_stores_no_account(browser, factory):
+    upload_row(browser).raise_for_status()
+
     assert factory.count_rows(Account) == 0
 
 

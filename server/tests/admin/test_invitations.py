@@ -23,6 +23,11 @@ def set_password(browser, path, password=PASSWORD):
     return browser.post(path, new_password=password, repeated_password=password)
 
 
+def correct_email(browser, agent):
+    fields = {"name": agent.name, "role": "agent", "branch_id": agent.branch_id}
+    browser.post(f"/agents/{agent.id}/edit", email="corrected@bank.example", **fields)
+
+
 def test_link_sets_the_agent_password(anonymous_browser, invitation_path, agent, client):
     set_password(anonymous_browser, invitation_path)
 
@@ -71,11 +76,14 @@ def test_action_voids_the_open_link(browser, anonymous_browser, invitation_path,
 
 
 def test_corrected_email_address_gets_a_new_link(browser, invitation_path, agent, context):
-    fields = {"name": agent.name, "role": "agent", "branch_id": agent.branch_id}
-
-    browser.post(f"/agents/{agent.id}/edit", email="corrected@bank.example", **fields)
+    correct_email(browser, agent)
 
     assert receive_mail(context)[-1].to == "corrected@bank.example"
+
+
+def test_corrected_email_address_revokes_the_earlier_link(browser, invitation_path, agent):
+    correct_email(browser, agent)
+
     assert browser.get(invitation_path).status_code == 404
 
 

@@ -9,7 +9,7 @@ from fieldteller.bank.administration import RegionFields, update_region
 from fieldteller.bank.colors import BACKGROUND_COLOR, calculate_contrast_ratio, ensure_contrast
 from fieldteller.errors import InvalidFieldError
 from tests.support.back_office import get_field_errors, get_text
-from tests.support.submissions import encode_image
+from tests.support.photos import encode_image
 
 
 def save_branding(browser, logo=None, **overrides):
@@ -58,7 +58,7 @@ def test_logo_above_the_default_body_limit_is_reduced(browser, client):
     assert Image.open(BytesIO(client.get(get_branding(client)["logoUrl"]).content)).size == (512, 512)
 
 
-def test_logo_that_is_not_a_picture_saves_nothing(browser, client):
+def test_logo_that_is_not_an_image_saves_nothing(browser, client):
     response = save_branding(browser, b"<svg/>")
 
     assert list(get_field_errors(response)) == ["logo"]
@@ -107,14 +107,14 @@ def test_unknown_region_value_is_refused(browser, field_name, value):
 
 
 @pytest.mark.parametrize("minor_units", [0, 3])
-def test_limits_keep_their_figures_when_minor_units_change(browser, factory, minor_units):
+def test_limits_keep_their_major_unit_values_when_minor_units_change(browser, factory, minor_units):
     supervisor = factory.create_supervisor_device(10_000_00, daily_transfer_limit_minor=70_00)
 
     save_region(browser, minor_units=str(minor_units))
 
     profile = supervisor.get("/auth/me").json()
     limits = [profile[f"{name}LimitMinor"] for name in ("transaction", "approval", "dailyTransfer")]
-    assert limits == [figure * 10**minor_units for figure in (500_000, 10_000, 70)]
+    assert limits == [value * 10**minor_units for value in (500_000, 10_000, 70)]
 
 
 def test_only_the_time_zone_changes_after_the_first_ledger_entry(browser, factory, client):

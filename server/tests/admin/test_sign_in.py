@@ -24,7 +24,7 @@ def test_password_and_code_open_the_overview(challenged_browser, mailer):
     assert response.url.path == "/admin/"
 
 
-def test_password_alone_opens_nothing(challenged_browser):
+def test_password_alone_creates_no_session(challenged_browser):
     assert not challenged_browser.is_signed_in
 
 

@@ -3,10 +3,9 @@ import pytest
 from fieldteller.audit.models import AuditEvent
 from fieldteller.customers.models import Account
 from tests.support.concurrency import run_concurrently
+from tests.support.responses import get_error, get_field_error
 from tests.support.submissions import (
     approve_submission,
-    get_error,
-    get_field_error,
     post_decision,
     reject_submission,
     submit_loan,

@@ -3,13 +3,8 @@ from base64 import urlsafe_b64encode
 import pytest
 from sqlalchemy import event
 
-from tests.support.submissions import (
-    approve_submission,
-    list_item_ids,
-    reject_submission,
-    submit_loan,
-    submit_merchant,
-)
+from tests.support.responses import list_item_ids
+from tests.support.submissions import approve_submission, reject_submission, submit_loan, submit_merchant
 
 
 @pytest.fixture

@@ -2,10 +2,5 @@ import pytest
 
 
 @pytest.fixture
-def collection(device, account):
-    return device.collect_cash(account, 200_00).json()
-
-
-@pytest.fixture
 def failed_collection(factory, device):
     return device.collect_cash(factory.create_account(status="frozen"), 90_00).json()["transaction"]

@@ -6,13 +6,8 @@ import time_machine
 from fieldteller.clock import get_utc_now
 from tests.support.cash import get_cash, request_handover, request_reversal
 from tests.support.concurrency import run_concurrently
-from tests.support.submissions import (
-    approve_submission,
-    get_error,
-    get_field_error,
-    list_item_ids,
-    reject_submission,
-)
+from tests.support.responses import get_error, get_field_error, list_item_ids
+from tests.support.submissions import approve_submission, reject_submission
 
 pytestmark = pytest.mark.usefixtures("collection")
 
@@ -101,9 +96,9 @@ def test_agent_cannot_declare_for_another_agent(factory, device):
 
 
 def test_supervisor_of_another_branch_cannot_read_cash(factory, device):
-    outsider = factory.create_supervisor_device(branch=factory.create_branch())
+    other_branch_supervisor = factory.create_supervisor_device(branch=factory.create_branch())
 
-    assert outsider.get("/cash", agentId=device.agent.id).status_code == 404
+    assert other_branch_supervisor.get("/cash", agentId=device.agent.id).status_code == 404
 
 
 def test_supervisor_lists_agent_handovers(device, supervisor):

@@ -1,5 +1,6 @@
 from tests.support.cash import get_cash, request_cash_return, request_reversal
-from tests.support.submissions import approve_submission, get_error, reject_submission
+from tests.support.responses import get_error
+from tests.support.submissions import approve_submission, reject_submission
 
 
 def list_owed(device):

@@ -3,7 +3,8 @@ import pytest
 from fieldteller.ledger.models import LedgerEntry
 from tests.support.cash import get_cash, request_handover, request_reversal
 from tests.support.concurrency import run_concurrently
-from tests.support.submissions import approve_submission, get_error, get_field_error, reject_submission
+from tests.support.responses import get_error, get_field_error
+from tests.support.submissions import approve_submission, reject_submission
 
 
 @pytest.fixture

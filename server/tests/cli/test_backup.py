@@ -13,8 +13,8 @@ from sqlalchemy import text
 from fieldteller.app import create_app
 from fieldteller.migrations.runner import list_revisions
 from tests.support.device import Device
+from tests.support.photos import upload_photo
 from tests.support.production import create_environment, requires_sqlite, run_command
-from tests.support.submissions import upload_photo
 
 WRITER_COUNT = 4
 TIMEOUT_SECONDS = 60

@@ -116,7 +116,7 @@ def test_preview_stores_nothing(database, factory):
     assert (report.new_customer_count, factory.count_rows(Customer)) == (1, 0)
 
 
-def test_one_bad_row_stops_whole_import(database, factory):
+def test_one_invalid_row_aborts_the_import(database, factory):
     import_customers(database, create_csv(FIRST_ROW, {**SECOND_ROW, "Phone": "12"}), None)
 
     assert factory.count_rows(Customer) == 0

@@ -5,7 +5,7 @@ from fieldteller.audit.service import record_audit_event
 from fieldteller.live.service import TopicPoller
 
 
-class Audience:
+class Subscribers:
     """The sessions in and around the default branch, by their relation to `agent`."""
 
     def __init__(self, factory):
@@ -13,7 +13,7 @@ class Audience:
         self.factory = factory
         self.devices = {
             "agent": factory.create_device(),
-            "colleague": factory.create_device(),
+            "other_agent": factory.create_device(),
             "supervisor": factory.create_supervisor_device(),
             "covering_supervisor": factory.create_supervisor_device(branch=other_branch),
             "other_supervisor": factory.create_supervisor_device(branch=other_branch),
@@ -39,30 +39,32 @@ class Audience:
 
 
 @pytest.fixture
-def audience(factory):
-    return Audience(factory)
+def subscribers(factory):
+    return Subscribers(factory)
 
 
-def test_collection_reaches_its_agent_and_supervisors_only(account, audience):
-    audience.devices["agent"].collect_cash(account)
+def test_collection_reaches_its_agent_and_supervisors_only(account, subscribers):
+    subscribers.devices["agent"].collect_cash(account)
 
-    assert audience.poll_topics() == {
+    assert subscribers.poll_topics() == {
         "agent": {"transactions", "cash"},
         "supervisor": {"transactions", "cash"},
         "covering_supervisor": {"cash"},
     }
 
 
-def test_reversal_reaches_agent_named_in_details(audience):
-    audience.record_event("transaction.reversed", details={"agentId": audience.agent_id})
+def test_reversal_reaches_agent_named_in_details(subscribers):
+    subscribers.record_event("transaction.reversed", details={"agentId": subscribers.agent_id})
 
-    assert audience.poll_topics()["agent"] == {"transactions", "cash"}
+    assert subscribers.poll_topics()["agent"] == {"transactions", "cash"}
 
 
-def test_submission_reaches_its_agent_and_approvers_only(audience):
-    audience.record_event("submission.submitted", details={"kind": "loan", "agentId": audience.agent_id})
+def test_submission_reaches_its_agent_and_approvers_only(subscribers):
+    subscribers.record_event(
+        "submission.submitted", details={"kind": "loan", "agentId": subscribers.agent_id}
+    )
 
-    assert audience.poll_topics() == {
+    assert subscribers.poll_topics() == {
         "agent": {"submissions"},
         "supervisor": {"approvals", "submissions"},
         "covering_supervisor": {"approvals", "submissions"},
@@ -79,47 +81,49 @@ def test_submission_reaches_its_agent_and_approvers_only(audience):
         ("submission.rejected", "handover", {"submissions", "cash"}),
     ],
 )
-def test_decision_reports_what_it_changed_to_agent(audience, action, kind, expected_topics):
-    audience.record_event(action, details={"kind": kind, "agentId": audience.agent_id})
+def test_decision_reports_what_it_changed_to_agent(subscribers, action, kind, expected_topics):
+    subscribers.record_event(action, details={"kind": kind, "agentId": subscribers.agent_id})
 
-    assert audience.poll_topics()["agent"] == expected_topics
+    assert subscribers.poll_topics()["agent"] == expected_topics
 
 
 @pytest.mark.parametrize("action", ["account.frozen", "customer.updated"])
-def test_customer_change_reaches_its_branch(audience, action):
-    audience.record_event(action)
+def test_customer_change_reaches_its_branch(subscribers, action):
+    subscribers.record_event(action)
 
-    assert audience.poll_topics() == {name: {"customers"} for name in ("agent", "colleague", "supervisor")}
-
-
-def test_agent_change_reaches_that_agent_only(audience):
-    audience.record_event("agent.updated", subject_id=audience.agent_id)
-
-    assert audience.poll_topics() == {"agent": {"profile"}}
+    assert subscribers.poll_topics() == {
+        name: {"customers"} for name in ("agent", "other_agent", "supervisor")
+    }
 
 
-def test_branch_change_refreshes_covering_supervisors_approvals(audience):
-    audience.record_event("branch.updated")
+def test_agent_change_reaches_that_agent_only(subscribers):
+    subscribers.record_event("agent.updated", subject_id=subscribers.agent_id)
 
-    assert audience.poll_topics()["covering_supervisor"] == {"approvals", "cash"}
-
-
-def test_bank_change_reaches_everyone(audience):
-    audience.record_event("bank.updated", branch_id=None)
-
-    assert audience.poll_topics() == {name: {"branding", "profile"} for name in audience.devices}
+    assert subscribers.poll_topics() == {"agent": {"profile"}}
 
 
-def test_routine_events_reach_nobody(audience):
+def test_branch_change_refreshes_covering_supervisors_approvals(subscribers):
+    subscribers.record_event("branch.updated")
+
+    assert subscribers.poll_topics()["covering_supervisor"] == {"approvals", "cash"}
+
+
+def test_bank_change_reaches_every_session(subscribers):
+    subscribers.record_event("bank.updated", branch_id=None)
+
+    assert subscribers.poll_topics() == {name: {"branding", "profile"} for name in subscribers.devices}
+
+
+def test_routine_events_reach_no_session(subscribers):
     for action in ("agent.signed_in", "customer.registered", "administrator.signed_in"):
-        audience.record_event(action)
+        subscribers.record_event(action)
 
-    assert audience.poll_topics() == {}
+    assert subscribers.poll_topics() == {}
 
 
-def test_demoted_supervisor_receives_no_branch_events(factory, account, audience):
-    factory.update_record(audience.devices["supervisor"].agent, role=AgentRole.AGENT)
+def test_demoted_supervisor_receives_no_branch_events(factory, account, subscribers):
+    factory.update_record(subscribers.devices["supervisor"].agent, role=AgentRole.AGENT)
 
-    audience.devices["agent"].collect_cash(account)
+    subscribers.devices["agent"].collect_cash(account)
 
-    assert "supervisor" not in audience.poll_topics()
+    assert "supervisor" not in subscribers.poll_topics()

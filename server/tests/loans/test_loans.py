@@ -1,8 +1,8 @@
 import pytest
 
+from tests.support.responses import get_field_error
 from tests.support.submissions import (
     create_loan_body,
-    get_field_error,
     reject_submission,
     submit_loan,
     submit_merchant,

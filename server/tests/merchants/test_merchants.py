@@ -2,13 +2,8 @@ import pytest
 
 from fieldteller.customers.models import AccountStatus
 from tests.support.concurrency import run_concurrently
-from tests.support.submissions import (
-    create_merchant_body,
-    get_field_error,
-    list_item_ids,
-    reject_submission,
-    submit_merchant,
-)
+from tests.support.responses import get_field_error, list_item_ids
+from tests.support.submissions import create_merchant_body, reject_submission, submit_merchant
 
 
 def post_merchant(device, account, **overrides):
@@ -67,7 +62,7 @@ def test_two_agents_submitting_one_number_make_one_merchant(factory, account):
     assert {response.json().get("errorCode") for response in responses} == {None, "duplicate_merchant"}
 
 
-def test_rejection_frees_registration_number(factory, device, account):
+def test_rejection_releases_registration_number(factory, device, account):
     reject_submission(
         factory.create_supervisor_device(), submit_merchant(device, account, registrationNo="BN1234")
     )

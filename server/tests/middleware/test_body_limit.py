@@ -2,7 +2,7 @@ import pytest
 
 from fieldteller.app import MAX_BODY_BYTE_COUNT
 from fieldteller.uploads.routes import MAX_UPLOAD_BODY_BYTE_COUNT
-from tests.support.submissions import get_error
+from tests.support.responses import get_error
 
 OVERSIZED_BODY = b" " * (MAX_BODY_BYTE_COUNT + 1)
 

@@ -17,10 +17,10 @@ TIMEOUT_SECONDS = 60
 class CountingSemaphore(asyncio.Semaphore):
     def __init__(self):
         super().__init__(MAX_CONCURRENT_SIGN_IN_COUNT)
-        self.arrivals = Semaphore(0)
+        self.acquire_calls = Semaphore(0)
 
     async def acquire(self):
-        self.arrivals.release()
+        self.acquire_calls.release()
         return await super().acquire()
 
 
@@ -52,7 +52,7 @@ def blocked_sign_ins(client, factory, mailer, thread_limiter, monkeypatch):
             for agent in agents
         ]
         try:
-            wait_for_count(sign_in_semaphore.arrivals, len(agents))
+            wait_for_count(sign_in_semaphore.acquire_calls, len(agents))
             wait_for_count(blocked_calls, MAX_CONCURRENT_SIGN_IN_COUNT)
             yield futures
         finally:

@@ -7,8 +7,9 @@ import pytest
 from sqlalchemy import create_engine, make_url, text
 
 from tests.support.databases import POSTGRESQL_URL
+from tests.support.photos import encode_image, post_upload
 from tests.support.production import requires_postgresql, requires_sqlite
-from tests.support.submissions import encode_image, get_error, post_upload
+from tests.support.responses import get_error
 
 UNAVAILABLE = (503, "service_unavailable")
 SQLITE_MAX_PAGE_COUNT = 1_000_000

@@ -188,23 +188,31 @@ def test_code_with_trailing_characters_is_invalid(client, receipt_path, suffix):
     assert (response.status_code, get_heading(response)) == (404, INVALID_HEADING)
 
 
-def test_page_is_private_and_allows_no_script(client, receipt_path):
+def test_page_is_neither_cached_nor_indexed(client, receipt_path):
     headers = client.get(receipt_path).headers
 
     assert headers["cache-control"] == "no-store"
     assert headers["referrer-policy"] == "no-referrer"
     assert headers["x-robots-tag"] == "noindex"
+
+
+def test_page_allows_no_script(client, receipt_path):
+    headers = client.get(receipt_path).headers
+
     assert re.match("default-src 'none'; style-src 'nonce-", headers["content-security-policy"])
     assert "script-src" not in headers["content-security-policy"]
 
 
-def test_page_uses_the_banks_name_and_legible_colour(client, receipt_path, factory):
-    factory.update_bank(name="Ada & <Sons>", primary_color="#FFE14D")
+def test_page_escapes_the_bank_name(client, receipt_path, factory):
+    factory.update_bank(name="Ada & <Sons>")
 
-    markup = client.get(receipt_path).text
+    assert "Ada &amp; &lt;Sons&gt;" in client.get(receipt_path).text
 
-    assert "Ada &amp; &lt;Sons&gt;" in markup
-    assert f"--brand: {ensure_contrast('#FFE14D')}" in markup
+
+def test_page_darkens_a_light_brand_colour(client, receipt_path, factory):
+    factory.update_bank(primary_color="#FFE14D")
+
+    assert f"--brand: {ensure_contrast('#FFE14D')}" in client.get(receipt_path).text
 
 
 def test_page_with_its_styles_fits_the_initial_congestion_window(client, receipt_path):
@@ -229,7 +237,7 @@ def test_rate_limited_submission_posts_nothing(client, receipt_path, factory):
 
 
 @pytest.mark.usefixtures("exhausted_rate_limit")
-def test_rate_limit_spares_another_address(client, receipt_path):
+def test_rate_limit_does_not_apply_to_another_address(client, receipt_path):
     assert TestClient(client.app, client=("192.0.2.7", 50000)).get(receipt_path).status_code == 200
 
 

@@ -7,7 +7,7 @@ from fieldteller.app import create_app
 from fieldteller.bank.service import set_logo
 from tests.support.factories import Factory
 from tests.support.mailer import FakeMailer
-from tests.support.submissions import encode_image
+from tests.support.photos import encode_image
 
 
 @pytest.fixture(scope="module")

@@ -7,17 +7,16 @@ import pytest
 from fieldteller.audit.models import AuditEvent
 from fieldteller.submissions.models import Submission
 from tests.support.concurrency import run_concurrently
+from tests.support.photos import upload_photo
+from tests.support.responses import get_error, get_field_error
 from tests.support.submissions import (
     PATHS_BY_KIND,
     approve_submission,
     create_body,
     create_merchant_body,
-    get_error,
-    get_field_error,
     reject_submission,
     submit_merchant,
     submit_opening,
-    upload_photo,
 )
 
 for_each_kind = pytest.mark.parametrize(("kind", "path"), PATHS_BY_KIND.items())

@@ -7,9 +7,10 @@ from fieldteller.auth.models import Audience
 from fieldteller.auth.tokens import TokenKind, create_token
 from fieldteller.clock import get_utc_now
 from tests.support.factories import PASSWORD, PIN
+from tests.support.photos import encode_image
 from tests.support.route_requests import RouteRequest, create_empty_request
 from tests.support.scenario import create_customer_fields
-from tests.support.submissions import create_loan_body, create_merchant_body, encode_image
+from tests.support.submissions import create_loan_body, create_merchant_body
 
 PAGE_FIELDS = {"cursor": None, "limit": 30}
 UNSIGNED_FIELDS = {"reference": "Till 2", "lat": -1.28, "lng": 36.81}

@@ -4,9 +4,9 @@ from fieldteller.admin.cookies import CHALLENGE_COOKIE, NOTICE_COOKIE
 from fieldteller.auth.models import Audience
 from tests.support.back_office import add_administrator
 from tests.support.factories import PASSWORD, serial_numbers
+from tests.support.photos import encode_image
 from tests.support.receipts import create_receipt_code
 from tests.support.route_requests import RouteRequest, create_empty_request
-from tests.support.submissions import encode_image
 
 DATE_RANGE = {"date_from": "2020-01-01", "date_to": "2100-01-01"}
 NEW_PASSWORD_FIELDS = dict.fromkeys(["new_password", "repeated_password"], PASSWORD[::-1])

@@ -16,7 +16,8 @@ from fieldteller.mail.models import OutboxMail
 from tests.support.back_office import add_administrator
 from tests.support.cash import request_handover
 from tests.support.factories import serial_numbers
-from tests.support.submissions import reject_submission, submit_merchant, submit_opening, upload_photo
+from tests.support.photos import upload_photo
+from tests.support.submissions import reject_submission, submit_merchant, submit_opening
 
 # Explicit, because a request to the settings page can lower the bank's defaults.
 AGENT_LIMITS = {

@@ -1,28 +1,11 @@
-"""Builds photos and submissions, and decides them, through the API."""
+"""Builds submissions, and decides them, through the API."""
 
-from io import BytesIO
 from uuid import uuid4
 
-from PIL import Image
-
 from tests.support.factories import serial_numbers
+from tests.support.photos import upload_photo
 
 PATHS_BY_KIND = {"account_opening": "/account-openings", "merchant": "/merchants", "loan": "/loans"}
-
-
-def encode_image(image=None, image_format="JPEG", **options):
-    output = BytesIO()
-    (image or Image.new("RGB", (16, 16), "teal")).save(output, image_format, **options)
-    return output.getvalue()
-
-
-def post_upload(device, content, **form_fields):
-    files = {"file": ("photo.jpg", content, "image/jpeg")}
-    return device.request("POST", "/uploads", files=files, data=form_fields)
-
-
-def upload_photo(device):
-    return post_upload(device, encode_image()).json()["url"]
 
 
 def create_opening_body(device, customer_id, **overrides):
@@ -99,16 +82,3 @@ def approve_submission(supervisor, submission, **overrides):
 
 def reject_submission(supervisor, submission, reason="The photo is blurred.", **overrides):
     return post_decision(supervisor, submission, "reject", reason=reason, **overrides)
-
-
-def get_error(response):
-    return response.status_code, response.json().get("errorCode")
-
-
-def get_field_error(response):
-    [field_error] = response.json()["fieldErrors"]
-    return field_error["field"], field_error["code"]
-
-
-def list_item_ids(response):
-    return [item["id"] for item in response.json()["items"]]

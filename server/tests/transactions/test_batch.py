@@ -43,7 +43,7 @@ def test_batch_credits_each_signing_agent(client, factory, device, account):
     assert (factory.get_balance(device.agent), factory.get_balance(other_device.agent)) == (-40_00, -5_00)
 
 
-def test_bad_items_do_not_block_others(client, device, account):
+def test_invalid_items_do_not_block_others(client, device, account):
     forged_item = {**device.sign_collection(account), "amountMinor": 1}
     malformed_item = {**device.sign_collection(account), "amountMinor": "many"}
 

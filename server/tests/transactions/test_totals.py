@@ -18,7 +18,7 @@ def test_totals_sum_posted_collections(device, account):
     assert (totals["collectionAmountMinor"], totals["collectionCount"]) == (25_50, 2)
 
 
-def test_totals_keep_transfers_apart(factory, device, account):
+def test_totals_sum_transfers_separately(factory, device, account):
     device.transfer_money(factory.create_account(balance_minor=90_00), account, 30_00)
 
     totals = get_totals(device)

@@ -5,7 +5,7 @@ from PIL import ExifTags, Image, PngImagePlugin
 
 from fieldteller.errors import ApiError
 from fieldteller.uploads.images import normalise_image
-from tests.support.submissions import encode_image
+from tests.support.photos import encode_image
 
 
 def decode_normalised(content, output_format="JPEG", max_edge_pixels=100):
