@@ -54,7 +54,12 @@ function NoHandoverPossible({ position }: { position: CashPosition }) {
       message="A supervisor has to count it before the next one is declared."
     />
   ) : (
-    <EmptyState icon="checkmark-done" tone="success" title="No cash to hand over" />
+    <EmptyState
+      icon="checkmark-done"
+      tone="success"
+      title="No cash to hand over"
+      message="Collections count here once the bank has posted them."
+    />
   );
 }
 

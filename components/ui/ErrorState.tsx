@@ -28,6 +28,7 @@ export function ErrorState({
     : ({ icon: 'alert-circle-outline', tone: 'danger', title, message: getErrorMessage(error) } as const);
   useAnnouncement(description.title);
 
-  const action = hasErrorCode(error, 'forbidden') ? undefined : { label: 'Retry', onPress: onRetry };
+  const isPermanent = hasErrorCode(error, 'forbidden') || hasErrorCode(error, 'not_found');
+  const action = isPermanent ? undefined : { label: 'Retry', onPress: onRetry };
   return <EmptyState {...description} action={action} isCompact={isCompact} />;
 }

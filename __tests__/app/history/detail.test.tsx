@@ -61,6 +61,13 @@ it('shows an error for a transaction that the agent may not read', async () => {
   expect(await screen.findByText('We can’t find that record.')).toBeOnTheScreen();
 });
 
+it('offers no retry for a transaction that the agent may not read', async () => {
+  await renderDetail(respondWithError(404, 'not_found'));
+  await screen.findByText('We can’t find that record.');
+
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
 it('opens a listed transaction while offline', async () => {
   const page = createPage([createTransaction({ reference: 'Weekly takings' })]);
   const { adapters } = await renderApp({ route: '/history', stubs: { 'GET /transactions': page } });

@@ -151,6 +151,12 @@ describe('navigation', () => {
     expect(screen).toHavePathname(pathname);
   });
 
+  it("opens a field agent's Cash handover tile at /cash", async () => {
+    await renderApp();
+    await pressButton('Cash handover');
+    expect(screen).toHavePathname('/cash');
+  });
+
   it("hides the supervisor's destinations from a field agent", async () => {
     await renderApp();
     expect(screen.queryAllByText(/Approvals|Branch cash/, { includeHiddenElements: true })).toEqual([]);
