@@ -28,8 +28,8 @@ class Customer(Base):
     __tablename__ = "customers"
     __table_args__ = (
         UniqueConstraint("id_number", "id_type"),
-        Index(None, "branch_id", "created_at"),
-        Index(None, "branch_id", "phone_key"),
+        Index(None, "branch_id", "created_at", "id"),
+        Index(None, "branch_id", "phone_key", "id"),
         Index(None, "created_at", "id"),
     )
 
@@ -67,11 +67,17 @@ class Account(Base):
     """A customer's bank account. Its balance is in the ledger account with the same `id`."""
 
     __tablename__ = "accounts"
+    # Holds every column of a summary, so that the customer cache's download reads no account row.
+    __table_args__ = (
+        Index(
+            "ix_accounts_summary", "customer_id", "created_at", "account_number", "id", "product", "status"
+        ),
+    )
 
     id: Mapped[Key] = mapped_column(ForeignKey("ledger_accounts.id"), primary_key=True)
     # Upper case, without spaces or hyphens.
     account_number: Mapped[Key] = mapped_column(unique=True)
-    customer_id: Mapped[Key] = mapped_column(ForeignKey("customers.id"), index=True)
+    customer_id: Mapped[Key] = mapped_column(ForeignKey("customers.id"))
     product: Mapped[Product]
     status: Mapped[AccountStatus] = mapped_column(default=AccountStatus.ACTIVE)
     created_at: Mapped[datetime] = mapped_column(default=get_utc_now)

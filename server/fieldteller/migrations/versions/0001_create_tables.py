@@ -316,10 +316,12 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("customers", schema=None) as batch_op:
         batch_op.create_index(
-            batch_op.f("ix_customers_branch_id_created_at"), ["branch_id", "created_at"], unique=False
+            batch_op.f("ix_customers_branch_id_created_at_id"),
+            ["branch_id", "created_at", "id"],
+            unique=False,
         )
         batch_op.create_index(
-            batch_op.f("ix_customers_branch_id_phone_key"), ["branch_id", "phone_key"], unique=False
+            batch_op.f("ix_customers_branch_id_phone_key_id"), ["branch_id", "phone_key", "id"], unique=False
         )
         batch_op.create_index(batch_op.f("ix_customers_created_at_id"), ["created_at", "id"], unique=False)
         batch_op.create_index(batch_op.f("ix_customers_phone_key"), ["phone_key"], unique=False)
@@ -434,7 +436,11 @@ def upgrade() -> None:
         sa.UniqueConstraint("account_number", name=op.f("uq_accounts_account_number")),
     )
     with op.batch_alter_table("accounts", schema=None) as batch_op:
-        batch_op.create_index(batch_op.f("ix_accounts_customer_id"), ["customer_id"], unique=False)
+        batch_op.create_index(
+            "ix_accounts_summary",
+            ["customer_id", "created_at", "account_number", "id", "product", "status"],
+            unique=False,
+        )
 
     op.create_table(
         "customer_name_words",
