@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import {
   type DefaultValues,
@@ -7,16 +6,17 @@ import {
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
-import type * as z from 'zod/mini';
+import type * as v from 'valibot';
 
 import { type Submission, useSubmit } from '@/hooks/forms/useSubmit';
 import { type StepBack, useStepBack } from '@/hooks/useStepBack';
+import { createResolver } from '@/lib/forms/resolver';
 import { listFieldErrors } from '@/lib/forms/serverErrors';
 import type { FormDefinition } from '@/lib/forms/types';
 
 interface StepperFormOptions<Values extends FieldValues, Output> {
   definition: FormDefinition<Values>;
-  schema: z.ZodMiniType<Output, Values>;
+  schema: v.GenericSchema<Values, Output>;
   defaultValues: Values;
   /** The submission that this one corrects. A correction opens on Review. */
   rejected?: { reason: string | null };
@@ -49,7 +49,7 @@ export function useStepperForm<Values extends FieldValues, Output>({
 }: StepperFormOptions<Values, Output>): { form: UseFormReturn<Values, unknown, Output>; stepper: Stepper } {
   const reviewIndex = steps.length;
   const form = useForm<Values, unknown, Output>({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: defaultValues as DefaultValues<Values>,
   });
   const [{ stepIndex, isEditing }, setCurrentStep] = useState({
