@@ -10,8 +10,8 @@ import { formatAccountLabel, formatReceiptNumber, NO_BREAK_SPACE } from '@/lib/f
 
 const MISSING_LOCATION_LABELS = {
   searching: 'Searching, no need to wait',
-  denied: 'Not allowed, left out',
-  unavailable: 'Unavailable, left out',
+  denied: 'No access (optional)',
+  unavailable: 'Not found (optional)',
 };
 
 function describeLocation(location: CollectionLocation): string {
