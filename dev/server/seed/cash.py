@@ -80,17 +80,17 @@ class CashSeeder:
 
     def add_handovers(self) -> None:
         """Hand over each past day's collections that evening. A shortfall is made up the next day."""
-        takings_by_date: dict[date, int] = defaultdict(int)
+        collected_by_date: dict[date, int] = defaultdict(int)
         for collection in self._list_collections():
             if collection.business_date < self._today:
-                takings_by_date[collection.business_date] += collection.amount_minor
+                collected_by_date[collection.business_date] += collection.amount_minor
 
         shortfall_minor = 0
-        for business_date, takings_minor in takings_by_date.items():
+        for business_date, collected_minor in collected_by_date.items():
             handover_key = (self._caller.name, (self._today - business_date).days)
-            delay = timedelta(minutes=takings_minor % 37)
+            delay = timedelta(minutes=collected_minor % 37)
             declared_at = get_day_start(business_date, self._time_zone) + HANDOVER_TIME_OF_DAY + delay
-            amount_minor = takings_minor + shortfall_minor
+            amount_minor = collected_minor + shortfall_minor
             shortfall_minor = SHORTFALL_MINOR if handover_key == SHORT_HANDOVER else 0
             if shortfall_minor:
                 rejection = DecisionFields(

@@ -7,7 +7,7 @@ from random import Random
 from PIL import Image, ImageDraw, ImageFont
 from text_unidecode import unidecode
 
-INK = "#22302C"
+TEXT_COLOR = "#22302C"
 TABLE_COLOR = "#8C8474"
 SKIN_COLORS = ["#8D5A3B", "#6B4229", "#A9714B", "#5A3622"]
 ACCENT_COLORS = ["#B5442E", "#1F6F5C", "#27548A", "#B7791F", "#6B3F8C"]
@@ -28,17 +28,17 @@ def draw_id_front(full_name: str, id_number: str, date_of_birth: str) -> bytes:
     rows = [("FULL NAME", full_name.upper()), ("ID NUMBER", id_number), ("DATE OF BIRTH", date_of_birth)]
     for index, (label, value) in enumerate(rows):
         _draw_text(canvas, (365, 215 + index * 92), label, 20, "#55665F")
-        _draw_text(canvas, (365, 250 + index * 92), value, 34, INK)
+        _draw_text(canvas, (365, 250 + index * 92), value, 34, TEXT_COLOR)
     return _encode_jpeg(image)
 
 
 def draw_id_back(full_name: str, id_number: str, address: str) -> bytes:
     image, canvas = _draw_blank_card("SPECIMEN")
     _draw_text(canvas, (110, 215), "ADDRESS", 20, "#55665F")
-    _draw_text(canvas, (110, 250), address, 34, INK)
+    _draw_text(canvas, (110, 250), address, 34, TEXT_COLOR)
     canvas.rectangle((70, 350, 890, 490), fill="#F3F6F3")
     for index, line in enumerate([f"ID<{id_number}", full_name.upper().replace(" ", "<<")]):
-        _draw_text(canvas, (110, 395 + index * 50), line.ljust(34, "<"), 34, INK)
+        _draw_text(canvas, (110, 395 + index * 50), line.ljust(34, "<"), 34, TEXT_COLOR)
     return _encode_jpeg(image)
 
 
@@ -74,13 +74,15 @@ def draw_document(title: str, business_name: str) -> bytes:
     canvas = ImageDraw.Draw(image)
     canvas.rectangle((45, 35, 675, 865), fill="#FBFAF6")
     _draw_text(canvas, (90, 110), title, 44, random.choice(ACCENT_COLORS))
-    _draw_text(canvas, (90, 165), business_name, 28, INK)
+    _draw_text(canvas, (90, 165), business_name, 28, TEXT_COLOR)
     for top in range(230, 800, 56):
         canvas.line((90, top, 630, top), fill="#DAD7CE", width=2)
         canvas.rounded_rectangle(
             (90, top + 22, random.randrange(230, 440), top + 36), radius=7, fill="#B9B6AC"
         )
-        _draw_text(canvas, (630, top + 29), f"{random.randrange(4, 90) * 50:,}.00", 24, INK, anchor="rm")
+        _draw_text(
+            canvas, (630, top + 29), f"{random.randrange(4, 90) * 50:,}.00", 24, TEXT_COLOR, anchor="rm"
+        )
     return _encode_jpeg(image)
 
 
