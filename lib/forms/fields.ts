@@ -115,5 +115,3 @@ export const optionalEmailSchema = v.pipe(
 
 /** The id of an entry in the form's upload queue. */
 export const photoIdSchema = v.pipe(v.string(), v.nonEmpty('Take this photo.'));
-
-export { extractDigits };

@@ -4,10 +4,10 @@ import {
   getDateOfBirthError,
   normaliseIdentifier,
   optionalEmailSchema,
-  extractDigits,
   phoneSchema,
 } from '@/lib/forms/fields';
 import { parseTermMonths } from '@/lib/forms/loanApplication';
+import { extractDigits } from '@/lib/text';
 
 const UNDER_AGE = 'The customer must be 18 or older.';
 
