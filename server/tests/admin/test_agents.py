@@ -137,6 +137,17 @@ def test_action_invalidates_the_password(browser, factory, client, action):
     assert client.post("/auth/login", json={"email": agent.email, "password": PASSWORD}).status_code == 401
 
 
+@pytest.mark.parametrize("action", ["deactivate", "reset-password", "reset-pin", "phone-lost"])
+def test_action_invalidates_an_emailed_code(browser, factory, client, mailer, action):
+    agent = factory.create_agent()
+    challenge = client.post("/auth/login", json={"email": agent.email, "password": PASSWORD}).json()
+    code = mailer.get_last_code()
+
+    browser.post(f"/agents/{agent.id}/{action}")
+
+    assert client.post("/auth/verify", json={**challenge, "code": code}).status_code == 401
+
+
 @pytest.mark.parametrize("action", ["reset-pin", "phone-lost"])
 def test_action_voids_the_pin(browser, device, factory, action):
     browser.post(f"/agents/{device.agent.id}/{action}")

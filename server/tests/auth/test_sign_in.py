@@ -1,9 +1,11 @@
+from dataclasses import replace
 from datetime import timedelta
 
 import pytest
 import time_machine
 
 from fieldteller.audit.models import AuditEvent
+from fieldteller.auth import challenges
 from fieldteller.clock import get_utc_now
 from tests.support.factories import PASSWORD
 
@@ -122,6 +124,15 @@ def test_fourth_resend_is_rate_limited(client, challenge_id):
 def test_account_is_rate_limited_after_10_failures(client, agent):
     for _ in range(10):
         post_login(client, agent.email, "wrong")
+
+    assert post_login(client, agent.email).status_code == 429
+
+
+def test_address_is_rate_limited_across_accounts(client, agent, monkeypatch):
+    rate_limit = replace(challenges.ADDRESS_FAILURE_LIMIT, max_attempt_count=2)
+    monkeypatch.setattr(challenges, "ADDRESS_FAILURE_LIMIT", rate_limit)
+    post_login(client, "first@bank.example")
+    post_login(client, "second@bank.example")
 
     assert post_login(client, agent.email).status_code == 429
 

@@ -49,6 +49,17 @@ def test_request_needs_reason(device, collection):
     assert get_field_error(request_reversal(device, collection, reason=" "))[0] == "reason"
 
 
+def test_request_needs_pin_proof(device, collection):
+    assert get_error(request_reversal(device, collection, pinProof="unknown")) == (403, "invalid_pin_proof")
+
+
+def test_supervisor_cannot_decide_reversal_requested_for_them(factory, supervisor, account):
+    collection = supervisor.collect_cash(account).json()
+    reversal = request_reversal(factory.create_supervisor_device(), collection).json()
+
+    assert get_error(approve_submission(supervisor, reversal)) == (403, "own_submission")
+
+
 def test_failed_collection_is_not_reversible(device, failed_collection):
     assert get_error(request_reversal(device, failed_collection)) == (422, "not_reversible")
 

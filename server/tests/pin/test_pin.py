@@ -164,3 +164,11 @@ def test_change_increments_pin_version(device):
     device.post("/auth/pin/change", {"currentPin": PIN, "newPin": "482913"})
 
     assert device.get("/auth/me").json()["pinVersion"] == device.enrolment.pin_version + 1
+
+
+def test_change_ends_only_the_other_sessions(factory, device):
+    other_device = factory.create_device(device.agent)
+
+    device.post("/auth/pin/change", {"currentPin": PIN, "newPin": "482913"})
+
+    assert (device.get("/auth/me").status_code, other_device.get("/auth/me").status_code) == (200, 401)

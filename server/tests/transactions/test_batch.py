@@ -1,7 +1,8 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 import time_machine
 
+from fieldteller.auth.models import AgentSession
 from fieldteller.clock import get_utc_now
 from tests.support.factories import PIN
 
@@ -99,3 +100,24 @@ def test_response_holds_no_customer_data(client, factory, device):
 
 def test_batch_of_101_is_refused(client, device, account):
     assert post_batch(client, *[device.sign_collection(account)] * 101).status_code == 422
+
+
+def test_time_after_the_session_is_clamped_to_its_end(client, factory, device, account):
+    ended_at = get_utc_now()
+    factory.update_record(AgentSession(id=device.session_id), ends_at=ended_at)
+    item = device.sign_collection(account, created_at=ended_at + timedelta(days=1))
+
+    with time_machine.travel(ended_at + timedelta(days=2)):
+        [result] = post_batch(client, item).json()["items"]
+
+    assert datetime.fromisoformat(result["transaction"]["createdAt"]) == ended_at
+
+
+def test_session_of_another_agent_cannot_backdate_a_collection(client, factory, device, account):
+    item = device.sign_collection(account, sessionId=factory.create_device().session_id)
+    synced_at = get_utc_now() + timedelta(days=2)
+
+    with time_machine.travel(synced_at, tick=False):
+        [result] = post_batch(client, item).json()["items"]
+
+    assert result["transaction"]["businessDate"] == str(synced_at.date())

@@ -117,6 +117,13 @@ def test_amount_above_default_daily_limit_is_stored_as_failed(device, account):
     assert device.collect_cash(account, 1).json()["transaction"]["failureReason"] == "daily_limit_exceeded"
 
 
+def test_failed_collection_does_not_count_toward_daily_limit(factory, account):
+    device = factory.create_device(daily_collection_limit_minor=50_00)
+    device.collect_cash(factory.create_account(status="frozen"), 50_00)
+
+    assert device.collect_cash(account, 50_00).status_code == 201
+
+
 def test_collection_to_frozen_account_moves_no_money(factory, device):
     account = factory.create_account(status="frozen")
 

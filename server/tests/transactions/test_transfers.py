@@ -172,3 +172,12 @@ def test_concurrent_transfers_in_both_directions_keep_ledger_balanced(context, f
     assert {response.status_code for response in responses} == {201}
     with context.database.read() as db:
         assert verify_ledger(db) == []
+
+
+def test_concurrent_transfers_never_pass_daily_limit(factory, source, account):
+    device = factory.create_device(daily_transfer_limit_minor=10_00)
+    bodies = [device.create_transfer_body(source, account, 5_00) for _ in range(20)]
+
+    run_concurrently(lambda body: device.post("/transactions", body), bodies)
+
+    assert factory.get_balance(account) == 10_00
