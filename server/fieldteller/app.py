@@ -33,6 +33,7 @@ from fieldteller.middleware.response_headers import ResponseHeadersMiddleware
 from fieldteller.pin.routes import router as pin_router
 from fieldteller.receipts.app import create_receipts_app
 from fieldteller.settings import Settings
+from fieldteller.telemetry import DISABLED_TELEMETRY
 from fieldteller.transactions.routes import router as transactions_router
 from fieldteller.transactions.service import CollectionCommitters
 from fieldteller.uploads.routes import router as uploads_router
@@ -75,9 +76,9 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
         responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,
-        # The interactive documentation loads scripts from a CDN, and telemetry records query strings.
+        # The interactive documentation loads scripts from a CDN.
         openapi_url=None,
-        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
+        telemetry=DISABLED_TELEMETRY,
     )
     app.state.context = AppContext(settings, Database(settings.get_database_url()), mailer)
     app.state.sign_in_semaphore = asyncio.Semaphore(MAX_CONCURRENT_SIGN_IN_COUNT)
