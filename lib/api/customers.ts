@@ -1,6 +1,7 @@
 import type { ApiClient } from '@/lib/api/client';
 
-const CACHE_DOWNLOAD_TIMEOUT_MS = 90_000;
+/** A full cache takes about a minute at 30 kbit/s, and longer beside other requests. */
+const CACHE_DOWNLOAD_TIMEOUT_MS = 180_000;
 
 export function searchCustomers(api: ApiClient, q: string, signal?: AbortSignal) {
   return api.request((http) => http.GET('/customers', { params: { query: { q } } }), { signal });
