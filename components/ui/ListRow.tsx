@@ -120,7 +120,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
-  text: { flexBasis: 120, flexGrow: 1, flexShrink: 1, gap: 1 },
+  text: { flexBasis: 112, flexGrow: 1, flexShrink: 1, gap: 1 },
   trailing: { marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
   stackedTrailing: { alignItems: 'flex-start', gap: spacing.xs },
   cardPart: {
