@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as z from 'zod/mini';
 
 import type { StorageAdapter } from '@/lib/adapters';
 import { getBranding } from '@/lib/api/branding';
@@ -8,17 +8,17 @@ import { createStore } from '@/lib/store';
 
 const STORAGE_KEY = 'branding';
 
-const brandingSchema = v.object({
-  bankName: v.string(),
-  logoUrl: v.nullable(v.string()),
-  primaryColor: v.string(),
-  currency: v.string(),
-  minorUnits: v.number(),
-  timeZone: v.string(),
+const brandingSchema = z.object({
+  bankName: z.string(),
+  logoUrl: z.nullable(z.string()),
+  primaryColor: z.string(),
+  currency: z.string(),
+  minorUnits: z.number(),
+  timeZone: z.string(),
 });
 
 /** `logoUrl` is absolute. */
-export type Branding = v.InferOutput<typeof brandingSchema>;
+export type Branding = z.infer<typeof brandingSchema>;
 
 /** `XXX` is ISO 4217's code for "no currency". */
 export const DEFAULT_BRANDING: Branding = {
@@ -37,11 +37,11 @@ export function createBrandingService(apiUrl: string, transport: Transport, stor
 
   async function loadCache(): Promise<void> {
     const json = await storage.getItem(STORAGE_KEY);
-    if (json !== null) store.setState(v.parse(brandingSchema, JSON.parse(json)));
+    if (json !== null) store.setState(brandingSchema.parse(JSON.parse(json)));
   }
 
   async function downloadBranding(): Promise<void> {
-    const response = v.parse(brandingSchema, await getBranding(transport));
+    const response = brandingSchema.parse(await getBranding(transport));
     const branding = { ...response, logoUrl: response.logoUrl && `${apiUrl}${response.logoUrl}` };
     const json = JSON.stringify(branding);
     if (json === JSON.stringify(store.getState())) return;

@@ -1,3 +1,4 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +15,6 @@ import { useRequestCode } from '@/hooks/session/useSignIn';
 import { useScreenSize } from '@/hooks/useScreenSize';
 import { getErrorMessage } from '@/lib/api/errorMessages';
 import { isConnectionError } from '@/lib/api/errors';
-import { createResolver } from '@/lib/forms/resolver';
 import { signInSchema } from '@/lib/session/forms';
 
 interface SignInFormProps {
@@ -40,7 +40,7 @@ export function SignInForm({ onCodeSent }: SignInFormProps) {
   const [isHelpVisible, setIsHelpVisible] = useState(false);
   const signedOut = session.status === 'signedOut' ? session : null;
   const { control, handleSubmit, resetField, setFocus } = useForm({
-    resolver: createResolver(signInSchema),
+    resolver: zodResolver(signInSchema),
     defaultValues: { email: signedOut?.lastEmail ?? '', password: '' },
   });
 

@@ -1,5 +1,3 @@
-import * as v from 'valibot';
-
 import { SubmittedScreen } from '@/components/forms/SubmittedScreen';
 import { BorrowerStep } from '@/components/loanApplication/BorrowerStep';
 import { DocumentsStep } from '@/components/loanApplication/DocumentsStep';
@@ -19,7 +17,7 @@ export function LoanApplicationForm({ prefill }: { prefill: LoanPrefill }) {
   const { form, stepper } = application;
 
   if (stepper.submission.outcome) {
-    const { merchant, amountMinor, termMonths } = v.parse(loanSchema, form.getValues());
+    const { merchant, amountMinor, termMonths } = loanSchema.parse(form.getValues());
     return (
       <SubmittedScreen
         stepper={stepper}

@@ -1,5 +1,3 @@
-import * as v from 'valibot';
-
 import { ReviewSection } from '@/components/forms/ReviewSection';
 import { StepScreen } from '@/components/forms/StepScreen';
 import { InstalmentCard } from '@/components/loanApplication/InstalmentCard';
@@ -15,7 +13,7 @@ import { getUploadBlockedReason } from '@/lib/photos/blockedReasons';
 
 export function LoanReview({ application: { form, stepper, photos } }: { application: LoanApplication }) {
   const { formatMoney } = useFormatters();
-  const values = v.parse(loanSchema, form.getValues());
+  const values = loanSchema.parse(form.getValues());
   const { data: quote } = useLoanQuote(values);
   const blockedReason = quote
     ? getUploadBlockedReason(photos.uploads)

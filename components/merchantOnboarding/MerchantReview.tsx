@@ -1,5 +1,3 @@
-import * as v from 'valibot';
-
 import { ReviewSection } from '@/components/forms/ReviewSection';
 import { StepScreen } from '@/components/forms/StepScreen';
 import { PHOTO_SUBJECTS } from '@/components/photos/subjects';
@@ -18,7 +16,7 @@ export function MerchantReview({
 }: {
   onboarding: MerchantOnboarding;
 }) {
-  const values = v.parse(merchantSchema, form.getValues());
+  const values = merchantSchema.parse(form.getValues());
   return (
     <StepScreen stepper={stepper} blockedReason={getUploadBlockedReason(photos.uploads)}>
       <ReviewSection stepper={stepper} stepIndex={0}>

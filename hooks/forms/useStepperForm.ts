@@ -1,3 +1,4 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import {
   type DefaultValues,
@@ -6,17 +7,16 @@ import {
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
-import type * as v from 'valibot';
+import type * as z from 'zod/mini';
 
 import { type Submission, useSubmit } from '@/hooks/forms/useSubmit';
 import { type StepBack, useStepBack } from '@/hooks/useStepBack';
-import { createResolver } from '@/lib/forms/resolver';
 import { listFieldErrors } from '@/lib/forms/serverErrors';
 import type { FormDefinition } from '@/lib/forms/types';
 
 interface StepperFormOptions<Values extends FieldValues, Output> {
   definition: FormDefinition<Values>;
-  schema: v.GenericSchema<Values, Output>;
+  schema: z.ZodMiniType<Output, Values>;
   defaultValues: Values;
   /** The submission that this one corrects. A correction opens on Review. */
   rejected?: { reason: string | null };
@@ -49,7 +49,7 @@ export function useStepperForm<Values extends FieldValues, Output>({
 }: StepperFormOptions<Values, Output>): { form: UseFormReturn<Values, unknown, Output>; stepper: Stepper } {
   const reviewIndex = steps.length;
   const form = useForm<Values, unknown, Output>({
-    resolver: createResolver(schema),
+    resolver: zodResolver(schema),
     defaultValues: defaultValues as DefaultValues<Values>,
   });
   const [{ stepIndex, isEditing }, setCurrentStep] = useState({

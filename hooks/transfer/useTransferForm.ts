@@ -1,10 +1,10 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { useApi } from '@/context/ServicesContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { RequestError } from '@/lib/api/errors';
 import { checkTransfer } from '@/lib/api/transactions';
-import { createResolver } from '@/lib/forms/resolver';
 import { getRefusalMessage } from '@/lib/payments/messages';
 import {
   REFUSAL_FIELDS,
@@ -28,7 +28,7 @@ export function useTransferForm(
     unknown,
     TransferFormOutput
   >({
-    resolver: createResolver(transferSchema),
+    resolver: zodResolver(transferSchema),
     defaultValues: {
       toAccount: initialDraft?.toAccount ?? '',
       amountMinor: initialDraft?.amountMinor ?? null,

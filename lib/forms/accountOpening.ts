@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as z from 'zod/mini';
 
 import { amendRegistration, registerCustomer } from '@/lib/api/applications';
 import type { ApiClient } from '@/lib/api/client';
@@ -18,7 +18,7 @@ import type { OpeningPrefill } from '@/lib/forms/prefill';
 import type { FormDefinition } from '@/lib/forms/types';
 
 const openingShape = {
-  idType: v.picklist(['national_id', 'passport'] satisfies Schemas['IdType'][]),
+  idType: z.custom<Schemas['IdType']>(),
   idFrontPhoto: photoIdSchema,
   idBackPhoto: photoIdSchema,
   customerPhoto: photoIdSchema,
@@ -26,11 +26,10 @@ const openingShape = {
 };
 
 export function createNewCustomerSchema(getToday: () => string) {
-  return v.object({
+  return z.object({
     ...openingShape,
-    fullName: v.pipe(
-      createTextSchema('Enter the customer’s name.', 100),
-      v.regex(/\p{L}/u, FIELD_MESSAGES.invalid_name),
+    fullName: createTextSchema('Enter the customer’s name.', 100).check(
+      z.regex(/\p{L}/u, FIELD_MESSAGES.invalid_name),
     ),
     phone: phoneSchema,
     dateOfBirth: createDateOfBirthSchema(getToday),
@@ -41,18 +40,18 @@ export function createNewCustomerSchema(getToday: () => string) {
 }
 
 /** The bank already holds the personal details, so whatever was typed for them is neither checked nor sent. */
-export const existingCustomerSchema = v.object({
+export const existingCustomerSchema = z.object({
   ...openingShape,
-  fullName: v.string(),
-  phone: v.string(),
-  dateOfBirth: v.string(),
-  address: v.string(),
-  email: v.string(),
-  idNumber: v.string(),
+  fullName: z.string(),
+  phone: z.string(),
+  dateOfBirth: z.string(),
+  address: z.string(),
+  email: z.string(),
+  idNumber: z.string(),
 });
 
-export type OpeningValues = v.InferInput<typeof existingCustomerSchema>;
-export type ValidOpeningValues = v.InferOutput<typeof existingCustomerSchema>;
+export type OpeningValues = z.input<typeof existingCustomerSchema>;
+export type ValidOpeningValues = z.output<typeof existingCustomerSchema>;
 
 export const OPENING_FORM: FormDefinition<OpeningValues> = {
   title: 'Open account',

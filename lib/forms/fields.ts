@@ -1,5 +1,5 @@
 /** Input rules that the forms share. They mirror the server's, which validates every request again. */
-import * as v from 'valibot';
+import * as z from 'zod/mini';
 
 import { isValidCalendarDate, subtractCalendarYears } from '@/lib/dates';
 import { extractDigits, normaliseInput, removeDiacritics } from '@/lib/text';
@@ -52,66 +52,57 @@ export function getDateOfBirthError(dateOfBirth: string, today: string): string 
 }
 
 export function createTextSchema(emptyMessage: string, maxLength: number) {
-  return v.pipe(
-    v.string(),
-    v.transform((text) => text.replace(/\s+/g, ' ').trim()),
-    v.nonEmpty(emptyMessage),
-    v.maxLength(maxLength, `Use at most ${maxLength} characters.`),
+  return z.string().check(
+    z.overwrite((text) => text.replace(/\s+/g, ' ').trim()),
+    z.minLength(1, emptyMessage),
+    z.maxLength(maxLength, `Use at most ${maxLength} characters.`),
   );
 }
 
 export function createIdentifierSchema(emptyMessage: string) {
-  return v.pipe(
-    v.string(),
-    v.transform(normaliseIdentifier),
-    v.nonEmpty(emptyMessage),
-    v.regex(IDENTIFIER, FIELD_MESSAGES.invalid_identifier),
-  );
+  return z
+    .string()
+    .check(
+      z.overwrite(normaliseIdentifier),
+      z.minLength(1, emptyMessage),
+      z.regex(IDENTIFIER, FIELD_MESSAGES.invalid_identifier),
+    );
 }
 
 export function createDateOfBirthSchema(getToday: () => string) {
-  return v.pipe(
-    v.string(),
-    v.rawCheck(({ dataset, addIssue }) => {
-      const message = dataset.typed && getDateOfBirthError(dataset.value, getToday());
-      if (message) addIssue({ message });
-    }),
-  );
+  return z.string().check((payload) => {
+    const message = getDateOfBirthError(payload.value, getToday());
+    if (message) payload.issues.push({ code: 'custom', message, input: payload.value, continue: true });
+  });
 }
 
 /** An amount in minor units that is null until the agent enters it, and must be above zero. */
 export function createAmountSchema(emptyMessage: string) {
-  return v.pipe(v.nullable(v.number()), v.number(emptyMessage), v.gtValue(0, 'Enter an amount above zero.'));
+  return z.pipe(
+    z.nullable(z.number()),
+    z.number(emptyMessage).check(z.positive('Enter an amount above zero.')),
+  );
 }
 
 /** A value that is null until the agent chooses it, and is required. */
 export function createChoiceSchema<Value extends NonNullable<unknown>>(emptyMessage: string) {
-  return v.pipe(
-    v.custom<Value | null>((value) => value !== null, emptyMessage),
-    v.transform((value) => value as Value),
+  return z.pipe(
+    z.custom<Value | null>(),
+    z.custom<Value>((value) => value !== null, emptyMessage),
   );
 }
 
-export const phoneSchema = v.pipe(
-  v.string(),
-  v.transform((phone) => normaliseInput(phone).trim()),
-  v.check(isValidPhone, FIELD_MESSAGES.invalid_phone),
-  v.transform(normalisePhone),
+export const phoneSchema = z.string().check(
+  z.overwrite((phone) => normaliseInput(phone).trim()),
+  z.refine(isValidPhone, FIELD_MESSAGES.invalid_phone),
+  z.overwrite(normalisePhone),
 );
 
-export const emailSchema = v.pipe(
-  v.string(),
-  v.trim(),
-  v.nonEmpty('Enter your e-mail address.'),
-  v.regex(EMAIL, 'This does not look like an e-mail address.'),
-);
-
-export const optionalEmailSchema = v.pipe(
-  v.string(),
-  v.trim(),
-  v.toLowerCase(),
-  v.check((email) => email === '' || EMAIL.test(email), 'This doesn’t look like an e-mail address.'),
+export const optionalEmailSchema = z.string().check(
+  z.trim(),
+  z.toLowerCase(),
+  z.refine((email) => email === '' || EMAIL.test(email), 'This doesn’t look like an e-mail address.'),
 );
 
 /** The id of an entry in the form's upload queue. */
-export const photoIdSchema = v.pipe(v.string(), v.nonEmpty('Take this photo.'));
+export const photoIdSchema = z.string().check(z.minLength(1, 'Take this photo.'));

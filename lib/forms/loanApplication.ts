@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as z from 'zod/mini';
 
 import type { MerchantSummary } from '@/lib/api/applications';
 import type { Schemas } from '@/lib/api/types';
@@ -33,28 +33,26 @@ export function isWithinRevenueLimit(values: {
 
 const TERM_MESSAGE = `Enter ${MIN_TERM_MONTHS} to ${MAX_TERM_MONTHS} months.`;
 
-export const loanSchema = v.pipe(
-  v.object({
+export const loanSchema = z
+  .object({
     merchant: createChoiceSchema<MerchantSummary>('Choose the merchant.'),
     monthlyRevenueMinor: createAmountSchema('Enter the monthly revenue.'),
     purpose: createTextSchema('Say what the loan is for.', 200),
     amountMinor: createAmountSchema('Enter the loan amount.'),
-    termMonths: v.pipe(v.string(), v.transform(parseTermMonths), v.number(TERM_MESSAGE)),
-    documents: v.pipe(v.array(v.string()), v.nonEmpty('Add at least one document.')),
-  }),
-  v.forward(
-    // `check` would be skipped while another field is still empty.
-    v.partialCheck(
-      [['amountMinor'], ['monthlyRevenueMinor']],
-      (values) => isWithinRevenueLimit(values),
-      `This is more than ${MAX_REVENUE_MULTIPLE} times the monthly revenue.`,
-    ),
-    ['amountMinor'],
-  ),
-);
+    termMonths: z.pipe(z.pipe(z.string(), z.transform(parseTermMonths)), z.number(TERM_MESSAGE)),
+    documents: z.array(z.string()).check(z.minLength(1, 'Add at least one document.')),
+  })
+  .check(
+    z.refine(isWithinRevenueLimit, {
+      path: ['amountMinor'],
+      error: `This is more than ${MAX_REVENUE_MULTIPLE} times the monthly revenue.`,
+      // The default would skip this check while a field of a later step is still empty.
+      when: () => true,
+    }),
+  );
 
-export type LoanValues = v.InferInput<typeof loanSchema>;
-export type ValidLoanValues = v.InferOutput<typeof loanSchema>;
+export type LoanValues = z.input<typeof loanSchema>;
+export type ValidLoanValues = z.output<typeof loanSchema>;
 
 export const LOAN_FORM: FormDefinition<LoanValues> = {
   title: 'Loan application',

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as z from 'zod/mini';
 
 import type { Position } from '@/lib/adapters';
 import type { CustomerSummary, Schemas } from '@/lib/api/types';
@@ -11,7 +11,7 @@ import {
 import type { MerchantPrefill } from '@/lib/forms/prefill';
 import type { FormDefinition } from '@/lib/forms/types';
 
-export const merchantSchema = v.object({
+export const merchantSchema = z.object({
   businessName: createTextSchema('Enter the business’s name.', 100),
   registrationNo: createIdentifierSchema('Enter the registration number.'),
   category: createChoiceSchema<Schemas['MerchantCategory']>('Choose a category.'),
@@ -21,8 +21,8 @@ export const merchantSchema = v.object({
   position: createChoiceSchema<Position>('The shop’s location is needed.'),
 });
 
-export type MerchantValues = v.InferInput<typeof merchantSchema>;
-export type ValidMerchantValues = v.InferOutput<typeof merchantSchema>;
+export type MerchantValues = z.input<typeof merchantSchema>;
+export type ValidMerchantValues = z.output<typeof merchantSchema>;
 
 export const MERCHANT_FORM: FormDefinition<MerchantValues> = {
   title: 'Onboard merchant',

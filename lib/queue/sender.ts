@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as z from 'zod/mini';
 
 import type { ApiClient } from '@/lib/api/client';
 import { RequestError } from '@/lib/api/errors';
@@ -12,7 +12,7 @@ const INVALID_RESPONSE: SyncError = { kind: 'invalidResponse', status: null, err
 /** Statuses with which a single item can fail its whole batch. */
 const ITEM_DEPENDENT_STATUSES = [400, 413, 422, 500];
 
-const storedTransactionSchema = v.object({ id: v.string(), status: v.picklist(['posted', 'failed']) });
+const storedTransactionSchema = z.object({ id: z.string(), status: z.enum(['posted', 'failed']) });
 
 function toSyncError(error: unknown): SyncError {
   if (!(error instanceof RequestError)) return INVALID_RESPONSE;
@@ -25,7 +25,7 @@ function toSendResult(
   stored: Partial<Transaction> | null | undefined,
   error: SyncError,
 ): SendResult {
-  const isStored = v.is(storedTransactionSchema, stored) && stored.id === item.id;
+  const isStored = storedTransactionSchema.safeParse(stored).data?.id === item.id;
   return isStored ? { item, stored: { ...item.transaction, ...stored } } : { item, error };
 }
 

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as z from 'zod/mini';
 
 import type { ErrorCode } from '@/lib/api/types';
 import { createAmountSchema } from '@/lib/forms/fields';
@@ -19,18 +19,19 @@ export function parseAccountNumber(text: string): string | null {
   return ACCOUNT_NUMBER_PATTERN.test(accountNumber) ? accountNumber : null;
 }
 
-export const transferSchema = v.object({
-  toAccount: v.pipe(
-    v.string(),
-    v.transform(normaliseAccountNumber),
-    v.regex(ACCOUNT_NUMBER_PATTERN, `Enter the ${ACCOUNT_NUMBER_LENGTH} digits of the account number.`),
-  ),
+export const transferSchema = z.object({
+  toAccount: z
+    .string()
+    .check(
+      z.overwrite(normaliseAccountNumber),
+      z.regex(ACCOUNT_NUMBER_PATTERN, `Enter the ${ACCOUNT_NUMBER_LENGTH} digits of the account number.`),
+    ),
   amountMinor: createAmountSchema('Enter the amount to send.'),
-  reference: v.pipe(v.string(), v.trim(), v.maxLength(MAX_REFERENCE_LENGTH)),
+  reference: z.string().check(z.trim(), z.maxLength(MAX_REFERENCE_LENGTH)),
 });
 
-export type TransferFormInput = v.InferInput<typeof transferSchema>;
-export type TransferFormOutput = v.InferOutput<typeof transferSchema>;
+export type TransferFormInput = z.input<typeof transferSchema>;
+export type TransferFormOutput = z.output<typeof transferSchema>;
 
 /** The field beside which each refusal shows. Any other error concerns the whole form. */
 export const REFUSAL_FIELDS: Partial<Record<ErrorCode, keyof TransferFormInput>> = {

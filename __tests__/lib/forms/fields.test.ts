@@ -1,5 +1,3 @@
-import * as v from 'valibot';
-
 import {
   getDateOfBirthError,
   normaliseIdentifier,
@@ -35,26 +33,26 @@ it('extracts Arabic-Indic digits as ASCII', () => {
 
 describe('phoneSchema', () => {
   it('keeps the plus sign of a short international number as 00', () => {
-    expect(v.parse(phoneSchema, '+1 415 555 0123')).toBe('0014155550123');
+    expect(phoneSchema.parse('+1 415 555 0123')).toBe('0014155550123');
   });
 
   it.each(['+254 700 000 123', '(254) 700-000.123', '٢٥٤٧٠٠٠٠٠١٢٣', '\u202A+254\u00A0700\u2011000123\u202C'])(
     'reduces %j to digits',
-    (phone) => expect(v.parse(phoneSchema, phone)).toBe('254700000123'),
+    (phone) => expect(phoneSchema.parse(phone)).toBe('254700000123'),
   );
 
   it.each(['', '123456', '1234567890123456', '0700 OOO 1234'])('rejects %j', (phone) => {
-    expect(v.safeParse(phoneSchema, phone).success).toBe(false);
+    expect(phoneSchema.safeParse(phone).success).toBe(false);
   });
 });
 
 describe('optionalEmailSchema', () => {
   it.each(['', ' ', 'zoë@example.com', 'a.b+shop@mail.example.co.ke'])('accepts %j', (email) => {
-    expect(v.safeParse(optionalEmailSchema, email).success).toBe(true);
+    expect(optionalEmailSchema.safeParse(email).success).toBe(true);
   });
 
   it.each(['mercy', 'mercy@example', 'mercy @example.com'])('rejects %j', (email) => {
-    expect(v.safeParse(optionalEmailSchema, email).success).toBe(false);
+    expect(optionalEmailSchema.safeParse(email).success).toBe(false);
   });
 });
 

@@ -1,3 +1,4 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { ChangeResultScreen } from '@/components/settings/ChangeResultScreen';
@@ -12,14 +13,13 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStepBack } from '@/hooks/useStepBack';
 import { getErrorMessage } from '@/lib/api/errorMessages';
 import { hasErrorCode } from '@/lib/api/errors';
-import { createResolver } from '@/lib/forms/resolver';
 import { changePasswordSchema, MIN_PASSWORD_LENGTH } from '@/lib/session/forms';
 
 export default function ChangePasswordScreen() {
   const changePassword = useChangePassword();
   const isOnline = useIsOnline();
   const { control, formState, handleSubmit, setError, setFocus } = useForm({
-    resolver: createResolver(changePasswordSchema),
+    resolver: zodResolver(changePasswordSchema),
     defaultValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
   });
   const { goBack, leaveFlow, discardSheet } = useStepBack({
