@@ -31,7 +31,7 @@ export function ApprovalDetail({ flow }: { flow: DecisionFlow }) {
   }
 
   return (
-    <SubmissionScreen submission={approval?.submission} footer={renderFooter()}>
+    <SubmissionScreen submission={approval?.submission} onBack={flow.goBack} footer={renderFooter()}>
       {approval && !areBlockersPinned ? <BlockerBanners approval={approval} /> : null}
       {flow.isFinished && approval?.submission.decidedBy !== agent.id ? (
         <Banner title="Another supervisor decided first." message="Your decision was not recorded." />

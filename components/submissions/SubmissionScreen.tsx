@@ -10,12 +10,13 @@ import type { SubmissionDetail } from '@/lib/api/submissions';
 interface SubmissionScreenProps {
   /** Undefined until it has loaded. */
   submission: SubmissionDetail | undefined;
+  onBack?(): void;
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of a submission's detail: its kind as the title, and its status beside it. */
-export function SubmissionScreen({ submission, footer, children }: SubmissionScreenProps) {
+export function SubmissionScreen({ submission, onBack, footer, children }: SubmissionScreenProps) {
   const queryClient = useQueryClient();
   const { hasLargeText } = useScreenSize();
   const statusPill = submission && <SubmissionStatusPill status={submission.status} kind={submission.kind} />;
@@ -23,6 +24,7 @@ export function SubmissionScreen({ submission, footer, children }: SubmissionScr
     <Screen
       title={submission ? getKindView(submission.kind).title : 'Submission'}
       headerRight={hasLargeText ? null : statusPill}
+      onBack={onBack}
       footer={footer}
       onRefresh={() =>
         queryClient.invalidateQueries({

@@ -48,8 +48,9 @@ export function useDecisionFlow(id: string) {
 
   const isSubmitted = query.data?.submission.status === 'submitted';
   const pendingDecision = isSubmitted ? decision : null;
-  const { goBack } = useStepBack({
+  const { goBack, discardSheet } = useStepBack({
     onPreviousStep: pendingDecision ? () => setDecision(null) : undefined,
+    hasUnsavedInput: isSubmitted && rejectionReason.trim() !== '',
     isBusy: mutation.isPending,
   });
 
@@ -66,6 +67,7 @@ export function useDecisionFlow(id: string) {
     startDecision: setDecision,
     sendDecision: mutation.mutateAsync,
     goBack,
+    discardSheet,
   };
 }
 

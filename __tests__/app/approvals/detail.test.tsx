@@ -203,6 +203,16 @@ describe('deciding', () => {
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue('No statements');
   });
 
+  it('asks before discarding a typed reason', async () => {
+    await renderApproval();
+    await enterRejectionReason('No statements');
+    await pressButton('Go back');
+
+    await pressButton('Go back');
+
+    expect(await screen.findByText('Discard this rejection?')).toBeOnTheScreen();
+  });
+
   it('stays on the PIN step with the error when the request fails', async () => {
     const { http } = await renderApproval();
     http.stub(POST_DECISION, failWithNetworkError);

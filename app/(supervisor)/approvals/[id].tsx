@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { ApprovalDetail } from '@/components/approvals/ApprovalDetail';
 import { DecisionPinStep } from '@/components/approvals/DecisionPinStep';
+import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { useDecisionFlow } from '@/hooks/approvals/useDecisionFlow';
 
 export default function ApprovalScreen() {
@@ -12,5 +13,10 @@ export default function ApprovalScreen() {
   if (submission && flow.pendingDecision) {
     return <DecisionPinStep submission={submission} fields={flow.pendingDecision} flow={flow} />;
   }
-  return <ApprovalDetail flow={flow} />;
+  return (
+    <>
+      <ApprovalDetail flow={flow} />
+      <DiscardSheet {...flow.discardSheet} title="Discard this rejection?" />
+    </>
+  );
 }
