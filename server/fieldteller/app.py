@@ -5,6 +5,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
+from anyio.to_thread import current_default_thread_limiter
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
@@ -39,6 +40,8 @@ from fieldteller.transactions.service import CollectionCommitters
 from fieldteller.uploads.routes import router as uploads_router
 
 MAX_BODY_BYTE_COUNT = 1024 * 1024
+# The default of 40 adds no throughput under the interpreter lock, and each thread retains memory.
+THREAD_COUNT = MAX_CONCURRENT_SIGN_IN_COUNT + 8
 
 ROUTERS = [
     transactions_router,
@@ -60,6 +63,7 @@ ROUTERS = [
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    current_default_thread_limiter().total_tokens = THREAD_COUNT
     scheduler = create_scheduler(app.state.context)
     scheduler.start()
     yield

@@ -5,14 +5,15 @@ from contextlib import closing, contextmanager
 from pathlib import Path
 from sqlite3 import Connection as SqliteConnection
 
-from sqlalchemy import URL, Connection, Engine, create_engine, event, make_url
+from sqlalchemy import URL, Connection, Engine, create_engine, event, make_url, text
 from sqlalchemy.orm import Session, sessionmaker
 
 BUSY_TIMEOUT_SECONDS = 10
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_SIZE = 10
-# With SQLite's default of 2 MB, a large import rewrites each index page many times.
-WRITER_CACHE_KIBIBYTE_COUNT = 64 * 1024
+# A write whose changed pages do not fit in the cache writes each index page many times.
+WRITER_CACHE_KIBIBYTE_COUNT = 24 * 1024
+BULK_CACHE_KIBIBYTE_COUNT = 128 * 1024
 # A commit runs a checkpoint only when the log reaches this size (100 MB). See `Database.run_checkpoint`.
 MAX_LOG_PAGE_COUNT = 25_000
 
@@ -50,6 +51,19 @@ class Database:
         self._check_file()
         with self._create_write_session.begin() as db:
             yield db
+
+    @contextmanager
+    def write_in_bulk(self) -> Iterator[Session]:
+        """Like `write`, with a larger SQLite page cache until the block exits."""
+        with self.write() as db:
+            if not self.is_sqlite:
+                yield db
+                return
+            db.execute(text(f"PRAGMA cache_size = -{BULK_CACHE_KIBIBYTE_COUNT}"))
+            try:
+                yield db
+            finally:
+                db.execute(text(f"PRAGMA cache_size = -{WRITER_CACHE_KIBIBYTE_COUNT}"))
 
     def run_checkpoint(self) -> None:
         """Copy SQLite's write-ahead log to the database file while writers continue.

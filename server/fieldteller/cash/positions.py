@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from fieldteller.agents.models import Agent
@@ -22,7 +22,7 @@ from fieldteller.transactions.models import (
 from fieldteller.transactions.queries import SELECT_TRANSACTIONS, convert_to_schema
 
 MAX_OWED_COLLECTION_COUNT = 200
-FETCH_ROW_COUNT = 200
+FETCH_ROW_COUNT = 50
 
 _IS_OPEN = Submission.status == SubmissionStatus.SUBMITTED
 _OPEN_HANDOVER_ID = (
@@ -38,6 +38,16 @@ _OWED_TOTAL = (
     select(func.coalesce(func.sum(Transaction.owed_minor), 0))
     .where(Transaction.agent_id == Agent.id, IS_OWED)
     .scalar_subquery()
+)
+_SELECT_COLLECTIONS = (
+    select(Transaction.created_at, Transaction.amount_minor)
+    .where(
+        Transaction.agent_id == bindparam("agent_id"),
+        Transaction.type == TransactionType.COLLECTION,
+        IS_IN_EFFECT,
+    )
+    .order_by(*(column.desc() for column in HISTORY_SORT_COLUMNS))
+    .execution_options(yield_per=FETCH_ROW_COUNT)
 )
 _SELECT_AGENT_CASH = (
     select(
@@ -122,14 +132,8 @@ def _find_held_since(db: Session, agent_id: str, cash_on_hand_minor: int) -> dat
     """A handover takes the oldest cash first, so the newest collections make up what is left."""
     if cash_on_hand_minor <= 0:
         return None
-    statement = (
-        select(Transaction.created_at, Transaction.amount_minor)
-        .where(Transaction.agent_id == agent_id, Transaction.type == TransactionType.COLLECTION, IS_IN_EFFECT)
-        .order_by(*(column.desc() for column in HISTORY_SORT_COLUMNS))
-        .execution_options(yield_per=FETCH_ROW_COUNT)
-    )
     remaining_minor = cash_on_hand_minor
-    with db.execute(statement) as rows:
+    with db.connection().execute(_SELECT_COLLECTIONS, {"agent_id": agent_id}) as rows:
         for created_at, amount_minor in rows:
             remaining_minor -= amount_minor
             if remaining_minor <= 0:

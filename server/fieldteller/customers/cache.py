@@ -5,17 +5,28 @@ from sqlalchemy.orm import Session
 
 from fieldteller.agents.schemas import Profile
 from fieldteller.customers.models import Customer
-from fieldteller.customers.schemas import CustomerCache
 from fieldteller.customers.summaries import load_customer_summaries
 from fieldteller.transactions.models import HISTORY_SORT_COLUMNS, Transaction
 
 MAX_CUSTOMER_COUNT = 2000
 MAX_RECENT_COUNT = 50
 SCANNED_TRANSACTION_COUNT = 1000
+CHUNK_SIZE = 200
 
 
-def get_customer_cache(db: Session, agent: Profile) -> CustomerCache:
-    """Return the agent's recent customers, then the branch's newest."""
+def encode_customer_cache(db: Session, agent: Profile) -> str:
+    """Return a `CustomerCache` as JSON. Only one chunk's models are in memory at a time."""
+    customer_ids, recent_count = _choose_customer_ids(db, agent)
+    items = ",".join(
+        summary.model_dump_json(by_alias=True)
+        for start in range(0, len(customer_ids), CHUNK_SIZE)
+        for summary in load_customer_summaries(db, customer_ids[start : start + CHUNK_SIZE], agent.branch_id)
+    )
+    return f'{{"items":[{items}],"recentCount":{recent_count}}}'
+
+
+def _choose_customer_ids(db: Session, agent: Profile) -> tuple[list[str], int]:
+    """Return the agent's recent customers followed by the branch's newest, and the number of recent ones."""
     served_ids = db.scalars(
         select(Transaction.customer_id)
         .where(Transaction.agent_id == agent.id)
@@ -29,7 +40,4 @@ def get_customer_cache(db: Session, agent: Profile) -> CustomerCache:
         .order_by(Customer.created_at.desc())
         .limit(MAX_CUSTOMER_COUNT)
     )
-    customer_ids = list(dict.fromkeys([*recent_ids, *newest_ids]))[:MAX_CUSTOMER_COUNT]
-    return CustomerCache(
-        items=load_customer_summaries(db, customer_ids, agent.branch_id), recent_count=len(recent_ids)
-    )
+    return list(dict.fromkeys([*recent_ids, *newest_ids]))[:MAX_CUSTOMER_COUNT], len(recent_ids)

@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from fieldteller.auth.dependencies import CurrentAgent
 from fieldteller.context import Context
@@ -42,10 +42,10 @@ def find_customer_by_document(context: Context, caller: CurrentAgent, document: 
         return CustomerMatch(customer=service.find_customer_by_document(db, document, caller.branch_id))
 
 
-@router.get("/customers/cache")
-def get_customer_cache(context: Context, caller: CurrentAgent) -> CustomerCache:
+@router.get("/customers/cache", response_model=CustomerCache)
+def get_customer_cache(context: Context, caller: CurrentAgent) -> Response:
     with context.database.read() as db:
-        return cache.get_customer_cache(db, caller)
+        return Response(cache.encode_customer_cache(db, caller), media_type="application/json")
 
 
 @router.get("/customers/{customer_id}")

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable, Sequence
 from datetime import datetime
+from operator import itemgetter
 
 from sqlalchemy import insert
 from sqlalchemy.orm import Session
@@ -60,7 +61,7 @@ def import_customers(
     report = ImportReport()
     reference_data = _load_reference_data(database)
     rows = _parse_file(reference_data, content, report, report_progress)
-    with database.write() as db:
+    with database.write_in_bulk() as db:
         _check_currency_is_unchanged(db, reference_data.bank, report)
         plan = plan_import(db, rows, report)
         if report.problem_count or not plan.new_accounts:
@@ -71,7 +72,8 @@ def import_customers(
             (_insert_customers, plan.new_customers),
             (_insert_accounts, plan.new_accounts),
         ):
-            for chunk in split_into_chunks(items):
+            # In id order, the indexes on customer ids are written page by page instead of at random.
+            for chunk in split_into_chunks(sorted(items, key=itemgetter(0))):
                 insert_chunk(db, chunk, now)
                 done_count += len(chunk)
                 report_progress("Saving", done_count, report.new_customer_count + report.new_account_count)

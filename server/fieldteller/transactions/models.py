@@ -41,6 +41,12 @@ class Transaction(Base):
         Index("ix_transactions_bank_history", *_HISTORY_INDEX_COLUMNS),
         # An account's other transactions are found through its ledger entries.
         Index("ix_transactions_failed", "to_account_id", sqlite_where=IS_FAILED, postgresql_where=IS_FAILED),
+        Index(
+            "ix_transactions_branch_reversed",
+            *("branch_id", "business_date", "created_at", "id"),
+            sqlite_where=_IS_REVERSED,
+            postgresql_where=_IS_REVERSED,
+        ),
         Index(None, "reversed_at", "id", sqlite_where=_IS_REVERSED, postgresql_where=_IS_REVERSED),
         Index(
             "ix_transactions_owed", "agent_id", "created_at", sqlite_where=IS_OWED, postgresql_where=IS_OWED

@@ -21,7 +21,7 @@ from fieldteller.transactions.schemas import (
 )
 from fieldteller.transactions.transfers import post_transfer
 
-MAX_BATCH_COUNT_PER_COMMIT = 8
+MAX_BATCH_COUNT_PER_COMMIT = 4
 
 
 class AgentCollection(NamedTuple):

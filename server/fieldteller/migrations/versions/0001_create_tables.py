@@ -754,6 +754,13 @@ def upgrade() -> None:
             unique=False,
         )
         batch_op.create_index(
+            "ix_transactions_branch_reversed",
+            ["branch_id", "business_date", "created_at", "id"],
+            unique=False,
+            sqlite_where=sa.text("reversed_at IS NOT NULL"),
+            postgresql_where=sa.text("reversed_at IS NOT NULL"),
+        )
+        batch_op.create_index(
             "ix_transactions_failed",
             ["to_account_id"],
             unique=False,
