@@ -1,6 +1,8 @@
 """Imports a bank's existing customers and accounts, all or nothing."""
 
-from collections.abc import Callable, Sequence
+import gc
+from collections.abc import Callable, Iterator, Sequence
+from contextlib import contextmanager
 from datetime import datetime
 from operator import itemgetter
 
@@ -40,6 +42,17 @@ def ignore_progress(_stage: str, _done_count: int, _total_count: int) -> None:
     pass
 
 
+@contextmanager
+def _pause_garbage_collector() -> Iterator[None]:
+    """Each collection would traverse every parsed row, free none of them and pause other requests."""
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()
+
+
+@_pause_garbage_collector()
 def preview_import(
     database: Database, content: bytes, report_progress: ProgressCallback = ignore_progress
 ) -> ImportReport:
@@ -51,6 +64,7 @@ def preview_import(
     return report
 
 
+@_pause_garbage_collector()
 def import_customers(
     database: Database,
     content: bytes,
