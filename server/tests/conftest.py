@@ -1,5 +1,6 @@
 import secrets
 from contextlib import closing, contextmanager
+from unittest.mock import patch
 
 import pytest
 from fastapi.testclient import TestClient
@@ -11,6 +12,13 @@ from tests.support.factories import Factory
 from tests.support.mailer import FakeMailer
 
 PUBLIC_URL = "https://testserver"
+
+
+@pytest.fixture(scope="session", autouse=True)
+def disable_scheduled_jobs():
+    """Tests call the jobs directly. After a jump in time, a scheduler would enumerate every missed run."""
+    with patch("fieldteller.app.create_scheduler"):
+        yield
 
 
 @pytest.fixture(scope="session")

@@ -15,7 +15,7 @@ MAIL = Mail("customer@mail.example", "Subject", "Text")
 
 @pytest.fixture
 def context(settings, mailer):
-    """A context without the application's scheduler, with one message in the outbox."""
+    """A context with one message in the outbox."""
     database = Database(settings.get_database_url())
     with database.write() as db:
         enqueue_mail(db, MAIL)

@@ -6,13 +6,11 @@ import re
 from io import StringIO
 
 from fastapi.testclient import TestClient
-from sqlalchemy import exists, select
 
 from fieldteller.admin.cookies import SESSION_COOKIE, create_csrf_token
 from fieldteller.administrators.schemas import AdministratorFields
 from fieldteller.administrators.service import create_administrator
 from fieldteller.administrators.sessions import create_session
-from fieldteller.mail.models import OutboxMail
 from fieldteller.mail.outbox import send_pending_mail
 from tests.support.factories import PASSWORD_HASH, serial_numbers
 
@@ -66,12 +64,9 @@ def reload_record(factory, record):
 
 
 def receive_mail(context):
-    """Deliver the outbox, and return every message so far. The scheduler may be delivering too."""
-    while True:
-        send_pending_mail(context)
-        with context.database.read() as db:
-            if not db.scalar(select(exists().select_from(OutboxMail))):
-                return context.mailer.sent
+    """Deliver the outbox, and return every message so far."""
+    send_pending_mail(context)
+    return context.mailer.sent
 
 
 def receive_invitation_path(context):

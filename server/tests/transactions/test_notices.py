@@ -1,15 +1,9 @@
 import pytest
 from sqlalchemy import select
 
-from fieldteller import jobs
 from fieldteller.mail.models import OutboxMail
 from tests.support.cash import request_reversal
 from tests.support.submissions import approve_submission
-
-
-@pytest.fixture(autouse=True)
-def keep_mail_in_outbox(monkeypatch):
-    monkeypatch.setattr(jobs, "send_pending_mail", lambda _context: None)
 
 
 @pytest.fixture
