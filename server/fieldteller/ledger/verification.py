@@ -9,7 +9,6 @@ from sqlalchemy import (
     ColumnElement,
     Select,
     Text,
-    except_,
     func,
     literal,
     or_,
@@ -67,22 +66,26 @@ def _find_unbalanced_journals(db: Session) -> list[str]:
 
 
 def _find_mismatched_entries(db: Session) -> list[str]:
-    expected = select(union_all(*_select_expected_entries()).subquery())
+    """Both sides are grouped in one sort, where EXCEPT would build a temporary index for each direction."""
     stored = select(
         type_coerce(LedgerEntry.journal_kind, Text),
         LedgerEntry.source_id,
         LedgerEntry.ledger_account_id,
         LedgerEntry.amount_minor,
+        literal(1).label("surplus"),
     ).where(LedgerEntry.journal_kind != JournalKind.OPENING_BALANCE)
+    expected = [statement.add_columns(literal(-1)) for statement in _select_expected_entries()]
+    *entry_columns, surplus = union_all(stored, *expected).subquery().columns
+    rows = db.execute(
+        select(*entry_columns, func.sum(surplus))
+        .group_by(*entry_columns)
+        .having(func.sum(surplus) != 0)
+        .limit(MAX_PROBLEM_COUNT_PER_CHECK)
+    )
     return [
-        f"{kind} {source_id} {problem} entry of {amount_minor} on ledger account {account_id}"
-        for problem, difference in (
-            ("lacks an", except_(expected, stored)),
-            ("has an unexpected", except_(stored, expected)),
-        )
-        for kind, source_id, account_id, amount_minor in db.execute(
-            difference.limit(MAX_PROBLEM_COUNT_PER_CHECK)
-        )
+        f"{kind} {source_id} {'has an unexpected' if surplus_count > 0 else 'lacks an'} "
+        f"entry of {amount_minor} on ledger account {account_id}"
+        for kind, source_id, account_id, amount_minor, surplus_count in rows
     ]
 
 
