@@ -76,7 +76,7 @@ def _find_mismatched_entries(db: Session) -> list[str]:
     ).where(LedgerEntry.journal_kind != JournalKind.OPENING_BALANCE)
     expected = [statement.add_columns(literal(-1)) for statement in _select_expected_entries()]
     *entry_columns, surplus = union_all(stored, *expected).subquery().columns
-    rows = db.execute(
+    statement: EntrySelect = (
         select(*entry_columns, func.sum(surplus))
         .group_by(*entry_columns)
         .having(func.sum(surplus) != 0)
@@ -85,7 +85,7 @@ def _find_mismatched_entries(db: Session) -> list[str]:
     return [
         f"{kind} {source_id} {'has an unexpected' if surplus_count > 0 else 'lacks an'} "
         f"entry of {amount_minor} on ledger account {account_id}"
-        for kind, source_id, account_id, amount_minor, surplus_count in rows
+        for kind, source_id, account_id, amount_minor, surplus_count in db.execute(statement)
     ]
 
 
