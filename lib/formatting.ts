@@ -45,9 +45,9 @@ export function getInitials(fullName: string): string {
   ).toUpperCase();
 }
 
-/** The first 12 hexadecimal digits of the record's UUID: `7F3A-91C2-4BD0`. */
+/** The last 12 hexadecimal digits of the record's UUID, which are random: `7F3A-91C2-4BD0`. */
 export function formatReceiptNumber(id: string): string {
-  const digits = id.replace(/-/g, '').toUpperCase();
+  const digits = id.slice(-12).toUpperCase();
   return [digits.slice(0, 4), digits.slice(4, 8), digits.slice(8, 12)].join('-');
 }
 

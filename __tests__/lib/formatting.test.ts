@@ -40,7 +40,7 @@ it.each([
 });
 
 it('derives the receipt number from the UUID', () => {
-  expect(formatReceiptNumber('7f3a91c2-4bd0-4e11-8a55-0123456789ab')).toBe('7F3A-91C2-4BD0');
+  expect(formatReceiptNumber('7f3a91c2-4bd0-4e11-8a55-0123456789ab')).toBe('0123-4567-89AB');
 });
 
 it.each([

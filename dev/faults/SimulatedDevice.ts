@@ -7,6 +7,7 @@ import { FakeStorage } from '@/dev/fakes/FakeStorage';
 import { findOneTimeCode, listInboxMessages } from '@/dev/preview/devServerClient';
 import { RequestError } from '@/lib/api/errors';
 import { DeviceError, ignoreError } from '@/lib/errors';
+import { createPaymentId } from '@/lib/ids';
 
 import { AppKilledError, AppProcess } from './AppProcess';
 import type { Attempt } from './checks';
@@ -126,7 +127,7 @@ export class SimulatedDevice {
 
     const customer = this.random.pickItem(customers);
     const account = this.random.pickItem(customer.accounts);
-    const id = app.adapters.crypto.createUuid();
+    const id = createPaymentId(app.adapters.crypto, Date.now());
     const amountMinor = this.random.getInteger(1, MAX_AMOUNT_MINOR);
     const input = { id, pin: agent.pin, customer, account, amountMinor };
     const content = { id, agentId: agent.agentId, accountId: account.id, amountMinor };

@@ -61,9 +61,12 @@ def decode_receipt_code(code: str) -> CollectionRequest | TransferReference | No
 
 
 def format_receipt_number(transaction_id: str) -> str:
-    """Return the short number that the app prints on a receipt, such as `7F3A-91C2-4BD0`."""
-    digits = UUID(transaction_id).hex.upper()
-    return f"{digits[:4]}-{digits[4:8]}-{digits[8:12]}"
+    """Return the short number that the app prints on a receipt, such as `7F3A-91C2-4BD0`.
+
+    It is the end of the id, because the start is a time.
+    """
+    digits = UUID(transaction_id).hex[-12:].upper()
+    return f"{digits[:4]}-{digits[4:8]}-{digits[8:]}"
 
 
 def _decode_collection(body: bytes) -> CollectionRequest:
