@@ -13,7 +13,7 @@ from fieldteller.account_openings.routes import router as account_openings_route
 from fieldteller.admin.app import create_admin_app
 from fieldteller.agents.routes import router as agents_router
 from fieldteller.approvals.routes import router as approvals_router
-from fieldteller.auth.dependencies import MAX_CONCURRENT_SIGN_IN_COUNT
+from fieldteller.auth.dependencies import MAX_CONCURRENT_SIGN_IN_COUNT, create_caller_loader
 from fieldteller.auth.routes import router as auth_router
 from fieldteller.bank.routes import router as bank_router
 from fieldteller.cash.routes import router as cash_router
@@ -86,6 +86,7 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
     )
     app.state.context = AppContext(settings, Database(settings.get_database_url()), mailer)
     app.state.sign_in_semaphore = asyncio.Semaphore(MAX_CONCURRENT_SIGN_IN_COUNT)
+    app.state.caller_loader = create_caller_loader(app.state.context.database)
     app.state.live_hub = LiveHub(app.state.context.database)
     app.state.collection_committers = CollectionCommitters(app.state.context)
     register_error_handlers(app)

@@ -4,13 +4,11 @@ from collections.abc import Sequence
 from datetime import datetime
 from typing import Any, TypedDict
 
-from sqlalchemy import insert
 from sqlalchemy.orm import Session
 
 from fieldteller.audit.models import AuditEvent
+from fieldteller.bulk_insert import insert_rows
 from fieldteller.clock import get_utc_now
-
-_INSERT_EVENT = insert(AuditEvent)
 
 
 class AuditEventValues(TypedDict):
@@ -23,7 +21,7 @@ class AuditEventValues(TypedDict):
 
 
 def record_audit_events(db: Session, events: Sequence[AuditEventValues]) -> None:
-    db.connection().execute(_INSERT_EVENT, events)
+    insert_rows(db, AuditEvent, events)
 
 
 def record_audit_event(

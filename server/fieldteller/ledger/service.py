@@ -8,9 +8,9 @@ from typing import NamedTuple
 from sqlalchemy import bindparam, insert, select, update
 from sqlalchemy.orm import Session
 
+from fieldteller.bulk_insert import insert_rows
 from fieldteller.ledger.models import JournalKind, LedgerAccount, LedgerAccountKind, LedgerEntry
 
-_INSERT_ENTRY = insert(LedgerEntry)
 _ADD_TO_BALANCE = (
     update(LedgerAccount)
     .where(LedgerAccount.id == bindparam("account_id"))
@@ -67,13 +67,12 @@ def post_journals(db: Session, journals: Sequence[Journal], posted_at: datetime)
                     "created_at": posted_at,
                 }
             )
-    connection = db.connection()
     # Updating in id order gives concurrent writers one lock order.
-    connection.execute(
+    db.connection().execute(
         _ADD_TO_BALANCE,
         [
             {"account_id": account_id, "change_minor": change_minor}
             for account_id, change_minor in sorted(balance_changes.items())
         ],
     )
-    connection.execute(_INSERT_ENTRY, entries)
+    insert_rows(db, LedgerEntry, entries)

@@ -3,9 +3,10 @@
 from datetime import timedelta
 
 import structlog
-from sqlalchemy import delete, insert, select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
+from fieldteller.bulk_insert import insert_rows
 from fieldteller.clock import get_utc_now
 from fieldteller.context import AppContext
 from fieldteller.mail.mailer import Mail, MailError, MailRefusedError
@@ -17,19 +18,22 @@ MAX_RETRY_DELAY = timedelta(hours=4)
 MAX_ATTEMPT_COUNT = 26
 MAX_MAIL_COUNT_PER_RUN = 200
 
-_INSERT_MAIL = insert(OutboxMail)
-
 logger = structlog.get_logger()
 
 
 def enqueue_mail(db: Session, *messages: Mail) -> None:
     now = get_utc_now()
     rows = [
-        {"recipient": mail.to, "subject": mail.subject, "text": mail.text, "next_attempt_at": now}
+        {
+            "recipient": mail.to,
+            "subject": mail.subject,
+            "text": mail.text,
+            "attempt_count": 0,
+            "next_attempt_at": now,
+        }
         for mail in messages
     ]
-    if rows:
-        db.connection().execute(_INSERT_MAIL, rows)
+    insert_rows(db, OutboxMail, rows)
 
 
 def send_pending_mail(context: AppContext) -> None:

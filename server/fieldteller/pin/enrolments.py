@@ -1,6 +1,7 @@
 """Device enrolments and their signing keys."""
 
 import hmac
+from functools import lru_cache
 
 from pydantic import SecretStr
 from sqlalchemy import update
@@ -14,6 +15,8 @@ from fieldteller.pin.schemas import Enrolment
 from fieldteller.settings import Settings
 
 
+# The collections of one batch usually share an enrolment.
+@lru_cache(maxsize=64)
 def derive_signing_key(enrolment_secret: SecretStr, enrolment_id: str) -> bytes:
     return hmac.digest(enrolment_secret.get_secret_value().encode(), enrolment_id.encode(), "sha256")
 

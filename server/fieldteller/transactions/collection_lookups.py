@@ -2,7 +2,8 @@
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from typing import Any
+from datetime import datetime
+from typing import Any, NamedTuple
 
 from sqlalchemy import ColumnElement, Row, Select, bindparam, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
@@ -11,12 +12,38 @@ from fieldteller.agents.models import Agent
 from fieldteller.agents.service import EFFECTIVE_LIMIT_COLUMNS
 from fieldteller.auth.models import AgentSession
 from fieldteller.bank.models import BANK_ID, Bank
-from fieldteller.customers.models import Account
+from fieldteller.customers.models import Account, AccountStatus
 from fieldteller.pin.models import DeviceEnrolment
 from fieldteller.transactions.models import Transaction
 from fieldteller.transactions.schemas import CollectionRequest
 
-AnyRow = Row[*tuple[Any, ...]]
+
+class Signer(NamedTuple):
+    """An enrolment, with its agent's state and limits."""
+
+    id: str
+    agent_id: str
+    revoked_at: datetime | None
+    branch_id: str
+    is_active: bool
+    time_zone: str
+    transaction_limit_minor: int
+    daily_collection_limit_minor: int
+    daily_transfer_limit_minor: int
+
+
+class SigningSession(NamedTuple):
+    id: str
+    agent_id: str
+    created_at: datetime
+    ends_at: datetime
+    pin_failure_count: int
+
+
+class CreditedAccount(NamedTuple):
+    id: str
+    customer_id: str
+    status: AccountStatus
 
 
 def _match_ids(column: InstrumentedAttribute[str]) -> ColumnElement[bool]:
@@ -53,31 +80,33 @@ _SELECT_TRANSACTIONS = select(Transaction.__table__).where(_match_ids(Transactio
 
 @dataclass(frozen=True)
 class CollectionLookups:
-    """Each mapping is keyed by id. A signer is an enrolment with its agent's state and limits."""
+    """Each mapping is keyed by id."""
 
-    signers: dict[str, AnyRow]
-    sessions: dict[str, AnyRow]
-    accounts: dict[str, AnyRow]
+    signers: dict[str, Signer]
+    sessions: dict[str, SigningSession]
+    accounts: dict[str, CreditedAccount]
     transactions: dict[str, dict[str, Any]]
 
 
 def load_collection_lookups(db: Session, requests: Sequence[CollectionRequest]) -> CollectionLookups:
     """Lock the signing agents first, so that the stored transactions and totals cannot change."""
-    signers = _fetch_by_id(db, _LOCK_SIGNERS, (request.enrolment_id for request in requests))
+    signers = _fetch_rows(db, _LOCK_SIGNERS, (request.enrolment_id for request in requests))
     original_ids = [
         request.original_transaction_id for request in requests if request.original_transaction_id
     ]
-    stored = _fetch_by_id(db, _SELECT_TRANSACTIONS, [*(request.id for request in requests), *original_ids])
+    stored = _fetch_rows(db, _SELECT_TRANSACTIONS, [*(request.id for request in requests), *original_ids])
+    sessions = _fetch_rows(db, _SELECT_SESSIONS, (request.session_id for request in requests))
+    accounts = _fetch_rows(db, _SELECT_ACCOUNTS, (request.account_id for request in requests))
     return CollectionLookups(
-        signers=signers,
-        sessions=_fetch_by_id(db, _SELECT_SESSIONS, (request.session_id for request in requests)),
-        accounts=_fetch_by_id(db, _SELECT_ACCOUNTS, (request.account_id for request in requests)),
-        transactions={transaction_id: row._asdict() for transaction_id, row in stored.items()},
+        signers={row.id: Signer(*row) for row in signers},
+        sessions={row.id: SigningSession(*row) for row in sessions},
+        accounts={row.id: CreditedAccount(*row) for row in accounts},
+        transactions={row.id: row._asdict() for row in stored},
     )
 
 
-def _fetch_by_id(db: Session, statement: Select[*tuple[Any, ...]], ids: Iterable[str]) -> dict[str, AnyRow]:
+def _fetch_rows(
+    db: Session, statement: Select[*tuple[Any, ...]], ids: Iterable[str]
+) -> Sequence[Row[*tuple[Any, ...]]]:
     unique_ids = list(set(ids))
-    if not unique_ids:
-        return {}
-    return {row.id: row for row in db.connection().execute(statement, {"ids": unique_ids}).all()}
+    return db.connection().execute(statement, {"ids": unique_ids}).all() if unique_ids else []

@@ -1,5 +1,6 @@
 """Posts signed collections. The single route, the batch route and the receipt page all call this."""
 
+from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime
@@ -14,8 +15,14 @@ from fieldteller.clock import convert_to_epoch_ms, get_business_date
 from fieldteller.customers.models import AccountStatus
 from fieldteller.errors import ErrorCode
 from fieldteller.settings import Settings
-from fieldteller.transactions.collection_lookups import AnyRow, CollectionLookups, load_collection_lookups
-from fieldteller.transactions.limits import find_limit_error, get_daily_total
+from fieldteller.transactions.collection_lookups import (
+    CollectionLookups,
+    CreditedAccount,
+    Signer,
+    SigningSession,
+    load_collection_lookups,
+)
+from fieldteller.transactions.limits import find_limit_error, sum_daily_amounts
 from fieldteller.transactions.models import Transaction, TransactionStatus, TransactionType
 from fieldteller.transactions.recollections import (
     can_collect_again,
@@ -38,8 +45,8 @@ class _PendingChanges:
 
     new_rows: list[TransactionRow] = field(default_factory=list)
     linked_originals: list[TransactionRow] = field(default_factory=list)
-    # Posted amounts by agent id and business date.
-    daily_totals: dict[tuple[str, date], int] = field(default_factory=dict)
+    # Posted amounts by business date and agent id.
+    daily_totals: dict[date, Counter[str]] = field(default_factory=dict)
 
 
 def post_collections(
@@ -117,11 +124,14 @@ def _create_row(
         request.created_at, lookups.sessions.get(request.session_id), signer.agent_id, now
     )
     business_date = get_business_date(created_at, signer.time_zone)
-    total_key = (signer.agent_id, business_date)
-    if total_key not in changes.daily_totals:
-        changes.daily_totals[total_key] = get_daily_total(db, *total_key, TransactionType.COLLECTION)
+    if business_date not in changes.daily_totals:
+        agent_ids = [each_signer.agent_id for each_signer in lookups.signers.values()]
+        changes.daily_totals[business_date] = sum_daily_amounts(
+            db, agent_ids, business_date, TransactionType.COLLECTION
+        )
+    daily_totals = changes.daily_totals[business_date]
     failure_reason = _find_failure_reason(
-        request.amount_minor, signer, account, changes.daily_totals[total_key]
+        request.amount_minor, signer, account, daily_totals[signer.agent_id]
     )
     if original_id := request.original_transaction_id:
         if can_collect_again(lookups.transactions.get(original_id), signer.agent_id):
@@ -130,7 +140,7 @@ def _create_row(
         else:
             failure_reason = ErrorCode.CASH_ALREADY_SETTLED
     if failure_reason is None:
-        changes.daily_totals[total_key] += request.amount_minor
+        daily_totals[signer.agent_id] += request.amount_minor
     return {
         "id": request.id,
         "type": TransactionType.COLLECTION,
@@ -176,16 +186,17 @@ def _reset_pin_failures(db: Session, new_rows: Sequence[TransactionRow], lookups
             )
 
 
-def _clamp_time(device_time: datetime, session: AnyRow | None, agent_id: str, now: datetime) -> datetime:
+def _clamp_time(
+    device_time: datetime, session: SigningSession | None, agent_id: str, now: datetime
+) -> datetime:
     """A session is unknown only after a restore from backup, and the cash must still be recorded."""
     if session is None or session.agent_id != agent_id:
         return now
-    clamped_time: datetime = min(max(device_time, session.created_at), session.ends_at, now)
-    return clamped_time
+    return min(max(device_time, session.created_at), session.ends_at, now)
 
 
 def _find_failure_reason(
-    amount_minor: int, signer: AnyRow, account: AnyRow, daily_total_minor: int
+    amount_minor: int, signer: Signer, account: CreditedAccount, daily_total_minor: int
 ) -> ErrorCode | None:
     if not signer.is_active:
         return ErrorCode.AGENT_DEACTIVATED

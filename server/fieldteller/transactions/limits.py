@@ -1,5 +1,7 @@
 """An agent's per-transaction and daily limits."""
 
+from collections import Counter
+from collections.abc import Sequence
 from datetime import date
 
 from sqlalchemy import bindparam, func, select
@@ -8,19 +10,25 @@ from sqlalchemy.orm import Session
 from fieldteller.errors import ApiError, ErrorCode
 from fieldteller.transactions.models import IS_IN_EFFECT, Transaction, TransactionType
 
-_SELECT_DAILY_TOTAL = select(func.coalesce(func.sum(Transaction.amount_minor), 0)).where(
-    Transaction.agent_id == bindparam("agent_id"),
-    Transaction.business_date == bindparam("business_date"),
-    Transaction.type == bindparam("type"),
-    IS_IN_EFFECT,
+_SELECT_DAILY_TOTALS = (
+    select(Transaction.agent_id, func.sum(Transaction.amount_minor))
+    .where(
+        Transaction.agent_id.in_(bindparam("agent_ids", expanding=True)),
+        Transaction.business_date == bindparam("business_date"),
+        Transaction.type == bindparam("type"),
+        IS_IN_EFFECT,
+    )
+    .group_by(Transaction.agent_id)
 )
 
 
-def get_daily_total(
-    db: Session, agent_id: str, business_date: date, transaction_type: TransactionType
-) -> int:
-    parameters = {"agent_id": agent_id, "business_date": business_date, "type": transaction_type}
-    return int(db.connection().execute(_SELECT_DAILY_TOTAL, parameters).scalar_one())
+def sum_daily_amounts(
+    db: Session, agent_ids: Sequence[str], business_date: date, transaction_type: TransactionType
+) -> Counter[str]:
+    """Return the amount that counts toward each agent's daily limit, by agent id."""
+    parameters = {"agent_ids": agent_ids, "business_date": business_date, "type": transaction_type}
+    rows = db.connection().execute(_SELECT_DAILY_TOTALS, parameters)
+    return Counter({agent_id: int(total_minor) for agent_id, total_minor in rows})
 
 
 def find_limit_error(

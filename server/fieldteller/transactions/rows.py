@@ -4,10 +4,10 @@ from collections.abc import Mapping, Sequence
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import insert
 from sqlalchemy.orm import Session
 
 from fieldteller.audit.service import AuditEventValues, record_audit_events
+from fieldteller.bulk_insert import insert_rows
 from fieldteller.ledger.models import JournalKind
 from fieldteller.ledger.service import Journal, post_journals
 from fieldteller.transactions.models import Transaction, TransactionStatus
@@ -15,8 +15,6 @@ from fieldteller.transactions.notices import enqueue_notices
 from fieldteller.transactions.signatures import SignedFields
 
 TransactionRow = Mapping[str, Any]
-
-_INSERT_TRANSACTION = insert(Transaction)
 
 
 def get_posted_at(row: TransactionRow) -> datetime | None:
@@ -50,7 +48,7 @@ def store_transactions(db: Session, rows: Sequence[TransactionRow], now: datetim
     """Insert `rows` with their audit events, and the entries and notices of those that are posted."""
     if not rows:
         return
-    db.connection().execute(_INSERT_TRANSACTION, rows)
+    insert_rows(db, Transaction, rows)
     journals = [create_journal(row) for row in rows if row["status"] == TransactionStatus.POSTED]
     post_journals(db, journals, now)
     enqueue_notices(db, journals, now)

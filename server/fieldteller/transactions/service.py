@@ -8,7 +8,7 @@ from fieldteller.auth.schemas import Caller
 from fieldteller.clock import get_utc_now
 from fieldteller.context import AppContext
 from fieldteller.errors import ApiError, ErrorCode
-from fieldteller.group_commit import GroupCommitter
+from fieldteller.group_execution import GroupExecutor
 from fieldteller.transactions.collections import post_collections
 from fieldteller.transactions.queries import get_transactions_by_id, get_visible_transaction
 from fieldteller.transactions.schemas import (
@@ -21,7 +21,7 @@ from fieldteller.transactions.schemas import (
 )
 from fieldteller.transactions.transfers import post_transfer
 
-MAX_BATCH_COUNT_PER_COMMIT = 4
+MAX_BATCH_COUNT_PER_COMMIT = 8
 
 
 class AgentCollection(NamedTuple):
@@ -35,12 +35,12 @@ class CollectionCommitters:
     """One worker's queues of single collections and of batches."""
 
     def __init__(self, context: AppContext) -> None:
-        self._singles = GroupCommitter(partial(commit_collections, context), MAX_BATCH_SIZE)
-        self._batches = GroupCommitter(partial(commit_batches, context), MAX_BATCH_COUNT_PER_COMMIT)
+        self._singles = GroupExecutor(partial(commit_collections, context), MAX_BATCH_SIZE)
+        self._batches = GroupExecutor(partial(commit_batches, context), MAX_BATCH_COUNT_PER_COMMIT)
 
     async def post_collection(self, agent_id: str, request: CollectionRequest) -> Transaction:
         """Return the stored transaction. A collection stored as failed is committed, then raised."""
-        result = await self._singles.commit_item(AgentCollection(agent_id, request))
+        result = await self._singles.execute_item(AgentCollection(agent_id, request))
         if isinstance(result, ErrorCode):
             raise ApiError(result, f"collection {request.id} was not stored")
         if result.failure_reason:
@@ -51,7 +51,7 @@ class CollectionCommitters:
 
     async def post_batch(self, batch: BatchRequest) -> list[CollectionResult]:
         """Return one result for each item, in order."""
-        return await self._batches.commit_item(batch)
+        return await self._batches.execute_item(batch)
 
 
 def commit_collections(

@@ -36,7 +36,10 @@ def get_signed_fields(request: CollectionRequest) -> SignedFields:
 
 
 def calculate_signature(signing_key: bytes, fields: SignedFields) -> str:
-    message = "|".join([SIGNATURE_VERSION, *("" if value is None else str(value) for value in fields)])
+    message = (
+        f"{SIGNATURE_VERSION}|{fields.id}|{fields.enrolment_id}|{fields.session_id}|{fields.account_id}"
+        f"|{fields.amount_minor}|{fields.signed_at_ms}|{fields.original_transaction_id or ''}"
+    )
     return hmac.digest(signing_key, message.encode(), "sha256").hex()
 
 

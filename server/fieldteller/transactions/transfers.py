@@ -16,7 +16,7 @@ from fieldteller.customers.models import Account, AccountStatus
 from fieldteller.errors import ApiError, ErrorCode, IdConflictError
 from fieldteller.ledger.service import get_balances, lock_balances
 from fieldteller.pin.proofs import consume_pin_proof
-from fieldteller.transactions.limits import find_limit_error, get_daily_total
+from fieldteller.transactions.limits import find_limit_error, sum_daily_amounts
 from fieldteller.transactions.models import TransactionStatus, TransactionType
 from fieldteller.transactions.queries import find_transaction
 from fieldteller.transactions.rows import store_transactions
@@ -41,7 +41,9 @@ def check_transfer(
         fields.amount_minor,
         transaction_limit_minor=agent.transaction_limit_minor,
         daily_limit_minor=agent.daily_transfer_limit_minor,
-        daily_total_minor=get_daily_total(db, agent.id, business_date, TransactionType.TRANSFER),
+        daily_total_minor=sum_daily_amounts(db, [agent.id], business_date, TransactionType.TRANSFER)[
+            agent.id
+        ],
     ):
         raise limit_error
     account_ids = [accounts.source.id, accounts.destination.id]

@@ -1,6 +1,6 @@
 import asyncio
 
-from fieldteller.group_commit import GroupCommitter
+from fieldteller.group_execution import GroupExecutor
 
 
 class RecordingCommit:
@@ -18,8 +18,8 @@ class RecordingCommit:
 
 def commit_concurrently(commit, numbers, max_group_size=10):
     async def gather_results():
-        committer = GroupCommitter(commit, max_group_size)
-        return await asyncio.gather(*map(committer.commit_item, numbers), return_exceptions=True)
+        executor = GroupExecutor(commit, max_group_size)
+        return await asyncio.gather(*map(executor.execute_item, numbers), return_exceptions=True)
 
     return asyncio.run(gather_results())
 
@@ -44,17 +44,17 @@ def test_failing_item_does_not_fail_its_group():
 
 def test_item_is_committed_after_an_earlier_failure():
     async def commit_after_failure():
-        committer = GroupCommitter(RecordingCommit(), 10)
-        await asyncio.gather(committer.commit_item(-1), return_exceptions=True)
-        return await committer.commit_item(1)
+        executor = GroupExecutor(RecordingCommit(), 10)
+        await asyncio.gather(executor.execute_item(-1), return_exceptions=True)
+        return await executor.execute_item(1)
 
     assert asyncio.run(commit_after_failure()) == 2
 
 
 def test_cancelled_request_does_not_affect_its_group():
     async def cancel_first_request():
-        committer = GroupCommitter(RecordingCommit(), 10)
-        first, second = (asyncio.create_task(committer.commit_item(number)) for number in (1, 2))
+        executor = GroupExecutor(RecordingCommit(), 10)
+        first, second = (asyncio.create_task(executor.execute_item(number)) for number in (1, 2))
         await asyncio.sleep(0)
         first.cancel()
         return await second
