@@ -13,7 +13,6 @@ from fieldteller.auth.schemas import (
     SessionGrant,
     VerifyRequest,
 )
-from fieldteller.auth.tokens import TokenKind
 from fieldteller.context import ClientAddress, Context
 
 router = APIRouter(prefix="/auth", tags=["auth"])
@@ -40,7 +39,7 @@ def complete_sign_in(context: Context, request: VerifyRequest) -> SessionGrant:
 @router.post("/refresh")
 def refresh_access_token(context: Context, request: RefreshRequest) -> AccessGrant:
     """The refresh token does not rotate, so a lost response can be requested again."""
-    caller = service.authenticate_token(context, TokenKind.REFRESH, request.refresh_token)
+    caller = service.authenticate_refresh_token(context, request.refresh_token)
     return service.create_access_grant(context, caller.session_id)
 
 

@@ -42,8 +42,8 @@ def create_access_grant(context: AppContext, session_id: str) -> AccessGrant:
     )
 
 
-def authenticate_token(context: AppContext, kind: TokenKind, token: str) -> Caller:
-    session_id = decode_session_id(context.settings, kind, token)
+def authenticate_refresh_token(context: AppContext, refresh_token: str) -> Caller:
+    session_id = decode_session_id(context.settings, TokenKind.REFRESH, refresh_token)
     with context.database.read() as db:
         return get_caller(db, session_id)
 

@@ -37,13 +37,12 @@ def check_transfer(
     """Raise the first rule that the transfer breaks. `should_lock` locks both balances until `db` ends."""
     accounts = _get_transfer_accounts(db, agent, fields)
     business_date = get_business_date(now, get_bank(db).time_zone)
+    daily_totals = sum_daily_amounts(db, [agent.id], business_date, TransactionType.TRANSFER)
     if limit_error := find_limit_error(
         fields.amount_minor,
         transaction_limit_minor=agent.transaction_limit_minor,
         daily_limit_minor=agent.daily_transfer_limit_minor,
-        daily_total_minor=sum_daily_amounts(db, [agent.id], business_date, TransactionType.TRANSFER)[
-            agent.id
-        ],
+        daily_total_minor=daily_totals[agent.id],
     ):
         raise limit_error
     account_ids = [accounts.source.id, accounts.destination.id]
