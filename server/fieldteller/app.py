@@ -17,6 +17,7 @@ from fieldteller.auth.dependencies import MAX_CONCURRENT_SIGN_IN_COUNT, create_c
 from fieldteller.auth.routes import router as auth_router
 from fieldteller.bank.routes import router as bank_router
 from fieldteller.cash.routes import router as cash_router
+from fieldteller.checkpoints import run_background_checkpoints
 from fieldteller.context import AppContext
 from fieldteller.customers.routes import router as customers_router
 from fieldteller.database import Database
@@ -66,9 +67,10 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     current_default_thread_limiter().total_tokens = THREAD_COUNT
     scheduler = create_scheduler(app.state.context)
     scheduler.start()
-    yield
-    app.state.live_hub.close()
-    scheduler.shutdown()
+    with run_background_checkpoints(app.state.context.database):
+        yield
+        app.state.live_hub.close()
+        scheduler.shutdown()
     app.state.context.database.close()
 
 

@@ -1,7 +1,7 @@
 """Database engines, and the read and write units of work that services open."""
 
 from collections.abc import Iterator
-from contextlib import closing, contextmanager
+from contextlib import contextmanager
 from pathlib import Path
 from sqlite3 import Connection as SqliteConnection
 
@@ -14,7 +14,7 @@ POOL_SIZE = 10
 # A write whose changed pages do not fit in the cache writes each index page many times.
 WRITER_CACHE_KIBIBYTE_COUNT = 24 * 1024
 BULK_CACHE_KIBIBYTE_COUNT = 128 * 1024
-# A commit runs a checkpoint only when the log reaches this size (100 MB). See `Database.run_checkpoint`.
+# A commit runs a checkpoint only when the log reaches this size (100 MB). See `checkpoints.py`.
 MAX_LOG_PAGE_COUNT = 25_000
 
 
@@ -65,14 +65,6 @@ class Database:
             finally:
                 db.execute(text(f"PRAGMA cache_size = -{WRITER_CACHE_KIBIBYTE_COUNT}"))
 
-    def run_checkpoint(self) -> None:
-        """Copy SQLite's write-ahead log to the database file while writers continue.
-
-        Commits are durable in the log. Without this, a commit would wait for the whole copy.
-        """
-        with closing(self.read_engine.raw_connection()) as connection:
-            connection.cursor().execute("PRAGMA wal_checkpoint(PASSIVE)")
-
     def close(self) -> None:
         self.read_engine.dispose()
         self.write_engine.dispose()
@@ -122,6 +114,8 @@ def _create_sqlite_engine(url: URL, pool_size: int, begin_statement: str) -> Eng
 def _configure_sqlite_writer(connection: SqliteConnection, _record: object) -> None:
     connection.execute(f"PRAGMA cache_size = -{WRITER_CACHE_KIBIBYTE_COUNT}")
     connection.execute(f"PRAGMA wal_autocheckpoint = {MAX_LOG_PAGE_COUNT}")
+    # A statement that inserts several rows keeps a journal, which would otherwise go to a temporary file.
+    connection.execute("PRAGMA temp_store = MEMORY")
 
 
 def _create_postgresql_engine(url: URL) -> Engine:

@@ -24,6 +24,4 @@ def create_scheduler(context: AppContext) -> BackgroundScheduler:
     scheduler.add_job(delete_expired_records, "interval", minutes=5, args=[context])
     scheduler.add_job(send_pending_mail, "interval", seconds=2, args=[context])
     scheduler.add_job(delete_unreferenced_uploads, "interval", minutes=30, args=[context])
-    if context.database.is_sqlite:
-        scheduler.add_job(context.database.run_checkpoint, "interval", seconds=0.5)
     return scheduler

@@ -1,5 +1,5 @@
 import secrets
-from contextlib import closing, contextmanager
+from contextlib import closing, contextmanager, nullcontext
 from unittest.mock import patch
 
 import pytest
@@ -18,6 +18,13 @@ PUBLIC_URL = "https://testserver"
 def disable_scheduled_jobs():
     """Tests call the jobs directly. After a jump in time, a scheduler would enumerate every missed run."""
     with patch("fieldteller.app.create_scheduler"):
+        yield
+
+
+@pytest.fixture(scope="session", autouse=True)
+def disable_background_checkpoints():
+    """Their statements would be counted by the tests that count a request's."""
+    with patch("fieldteller.app.run_background_checkpoints", nullcontext):
         yield
 
 
