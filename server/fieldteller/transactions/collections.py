@@ -3,7 +3,7 @@
 from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass, field
-from datetime import date, datetime
+from datetime import UTC, date, datetime
 from itertools import compress
 from typing import Any
 
@@ -76,7 +76,8 @@ def post_collections(
             continue
         row = lookups.transactions.get(request.id)
         if row is None:
-            row = {**_create_row(db, request, lookups, changes, now), "is_awaiting_device": is_from_receipt}
+            row = _create_row(db, request, lookups, changes, now)
+            row["is_awaiting_device"] = is_from_receipt
             lookups.transactions[request.id] = row
             changes.new_rows.append(row)
         elif row["is_awaiting_device"] and not is_from_receipt:
@@ -120,9 +121,9 @@ def _create_row(
     """Apply the business rules, and add their effect to `changes`."""
     signer = lookups.signers[request.enrolment_id]
     account = lookups.accounts[request.account_id]
-    created_at = _clamp_time(
-        request.created_at, lookups.sessions.get(request.session_id), signer.agent_id, now
-    )
+    # Times in one zone compare several times faster than times in two.
+    signed_at = request.created_at.astimezone(UTC)
+    created_at = _clamp_time(signed_at, lookups.sessions.get(request.session_id), signer.agent_id, now)
     business_date = get_business_date(created_at, signer.time_zone)
     if business_date not in changes.daily_totals:
         agent_ids = [each_signer.agent_id for each_signer in lookups.signers.values()]
@@ -160,7 +161,7 @@ def _create_row(
         "recorded_at": now,
         "enrolment_id": request.enrolment_id,
         "session_id": request.session_id,
-        "signed_at_ms": convert_to_epoch_ms(request.created_at),
+        "signed_at_ms": convert_to_epoch_ms(signed_at),
         "original_transaction_id": request.original_transaction_id,
         "receipt_secret": request.signature,
     }
