@@ -33,6 +33,7 @@ from fieldteller.merchants.routes import router as merchants_router
 from fieldteller.middleware.body_limit import BodyLimitMiddleware
 from fieldteller.middleware.response_headers import ResponseHeadersMiddleware
 from fieldteller.pin.routes import router as pin_router
+from fieldteller.read_slots import create_read_semaphore
 from fieldteller.receipts.app import create_receipts_app
 from fieldteller.settings import Settings
 from fieldteller.telemetry import DISABLED_TELEMETRY
@@ -88,6 +89,7 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
     )
     app.state.context = AppContext(settings, Database(settings.get_database_url()), mailer)
     app.state.sign_in_semaphore = asyncio.Semaphore(MAX_CONCURRENT_SIGN_IN_COUNT)
+    app.state.read_semaphore = create_read_semaphore(app.state.context.database)
     app.state.caller_loader = create_caller_loader(app.state.context.database)
     app.state.live_hub = LiveHub(app.state.context.database)
     app.state.collection_committers = CollectionCommitters(app.state.context)

@@ -13,6 +13,7 @@ from fieldteller.approvals.schemas import (
 )
 from fieldteller.auth.dependencies import CurrentAgent, CurrentSupervisor
 from fieldteller.context import Context
+from fieldteller.read_slots import READ_SLOT
 from fieldteller.schemas import Id, Page
 from fieldteller.submissions.queries import match_visible_submissions
 from fieldteller.submissions.schemas import DecisionRequest
@@ -20,7 +21,7 @@ from fieldteller.submissions.schemas import DecisionRequest
 router = APIRouter(tags=["approvals"])
 
 
-@router.get("/approvals")
+@router.get("/approvals", dependencies=[READ_SLOT])
 def list_approvals(
     context: Context, caller: CurrentSupervisor, query: Annotated[ApprovalListQuery, Query()]
 ) -> Page[SubmissionSummary]:
@@ -29,13 +30,13 @@ def list_approvals(
         return queries.list_approvals(db, caller, query)
 
 
-@router.get("/approvals/counts")
+@router.get("/approvals/counts", dependencies=[READ_SLOT])
 def count_approvals(context: Context, caller: CurrentSupervisor) -> ApprovalCounts:
     with context.database.read() as db:
         return queries.count_approvals(db, caller)
 
 
-@router.get("/approvals/{submission_id}")
+@router.get("/approvals/{submission_id}", dependencies=[READ_SLOT])
 def get_approval(context: Context, caller: CurrentSupervisor, submission_id: Id) -> Approval:
     with context.database.read() as db:
         return decisions.get_approval(db, caller, submission_id)
@@ -51,7 +52,7 @@ def decide_submission(
         return queries.get_submission_detail(db, submission_id)
 
 
-@router.get("/submissions")
+@router.get("/submissions", dependencies=[READ_SLOT])
 def list_submissions(
     context: Context, caller: CurrentAgent, query: Annotated[SubmissionListQuery, Query()]
 ) -> Page[SubmissionSummary]:
@@ -60,7 +61,7 @@ def list_submissions(
         return queries.list_agent_submissions(db, caller.id, query)
 
 
-@router.get("/submissions/{submission_id}")
+@router.get("/submissions/{submission_id}", dependencies=[READ_SLOT])
 def get_submission(context: Context, caller: CurrentAgent, submission_id: Id) -> SubmissionDetail:
     with context.database.read() as db:
         return queries.get_submission_detail(db, submission_id, match_visible_submissions(db, caller))

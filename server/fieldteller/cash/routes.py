@@ -23,6 +23,7 @@ from fieldteller.cash.schemas import (
     TransactionCashState,
 )
 from fieldteller.context import Context
+from fieldteller.read_slots import READ_SLOT
 from fieldteller.schemas import Id, Page
 from fieldteller.snapshots import read_snapshot
 from fieldteller.submissions.models import SubmissionKind
@@ -31,7 +32,7 @@ from fieldteller.submissions.queries import get_submission_fields
 router = APIRouter(tags=["cash"])
 
 
-@router.get("/cash")
+@router.get("/cash", dependencies=[READ_SLOT])
 def get_cash_position(
     context: Context, caller: CurrentAgent, query: Annotated[CashPositionQuery, Query()]
 ) -> CashPosition:
@@ -41,7 +42,7 @@ def get_cash_position(
         return positions.get_cash_position(db, agent.id, query.queued_id)
 
 
-@router.get("/cash/agents")
+@router.get("/cash/agents", dependencies=[READ_SLOT])
 def list_agent_cash(context: Context, caller: CurrentSupervisor) -> Page[AgentCash]:
     """Every agent of the caller's branch and of the branches that they cover."""
     with context.database.read() as db:
@@ -49,7 +50,7 @@ def list_agent_cash(context: Context, caller: CurrentSupervisor) -> Page[AgentCa
     return Page(items=items, next_cursor=None)
 
 
-@router.get("/transactions/{transaction_id}/cash")
+@router.get("/transactions/{transaction_id}/cash", dependencies=[READ_SLOT])
 def get_cash_state(context: Context, caller: CurrentAgent, transaction_id: Id) -> TransactionCashState:
     with context.database.read() as db:
         transaction = get_accessible_transaction(db, caller, transaction_id)
@@ -58,7 +59,7 @@ def get_cash_state(context: Context, caller: CurrentAgent, transaction_id: Id) -
         )
 
 
-@router.get("/handovers")
+@router.get("/handovers", dependencies=[READ_SLOT])
 def list_handovers(
     context: Context, caller: CurrentAgent, query: Annotated[HandoverListQuery, Query()]
 ) -> Page[SubmissionSummary]:

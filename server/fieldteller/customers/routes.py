@@ -17,12 +17,13 @@ from fieldteller.customers.schemas import (
 )
 from fieldteller.customers.search import search_customer_ids
 from fieldteller.customers.summaries import load_customer_summaries
+from fieldteller.read_slots import READ_SLOT
 from fieldteller.schemas import Id, Page
 
 router = APIRouter(tags=["customers"])
 
 
-@router.get("/customers")
+@router.get("/customers", dependencies=[READ_SLOT])
 def search_customers(context: Context, caller: CurrentAgent, q: SearchText = "") -> Page[CustomerSummary]:
     with context.database.read() as db:
         customer_ids = search_customer_ids(db, q, [caller.branch_id])
@@ -42,19 +43,19 @@ def find_customer_by_document(context: Context, caller: CurrentAgent, document: 
         return CustomerMatch(customer=service.find_customer_by_document(db, document, caller.branch_id))
 
 
-@router.get("/customers/cache", response_model=CustomerCache)
+@router.get("/customers/cache", response_model=CustomerCache, dependencies=[READ_SLOT])
 def get_customer_cache(context: Context, caller: CurrentAgent) -> Response:
     with context.database.read() as db:
         return Response(cache.encode_customer_cache(db, caller), media_type="application/json")
 
 
-@router.get("/customers/{customer_id}")
+@router.get("/customers/{customer_id}", dependencies=[READ_SLOT])
 def get_customer(context: Context, caller: CurrentAgent, customer_id: Id) -> CustomerDetail:
     with context.database.read() as db:
         return service.get_customer_detail(db, caller, customer_id)
 
 
-@router.get("/accounts/{account_number}/holder")
+@router.get("/accounts/{account_number}/holder", dependencies=[READ_SLOT])
 def get_account_holder(context: Context, _caller: CurrentAgent, account_number: Identifier) -> AccountHolder:
     with context.database.read() as db:
         return accounts.get_account_holder(db, account_number)

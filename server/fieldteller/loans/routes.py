@@ -4,6 +4,7 @@ from fieldteller.auth.dependencies import CurrentAgent
 from fieldteller.context import Context
 from fieldteller.loans import service
 from fieldteller.loans.schemas import CustomerBusiness, LoanDetail, LoanQuote, LoanRequest, LoanTerms
+from fieldteller.read_slots import READ_SLOT
 from fieldteller.schemas import Id
 from fieldteller.submissions.queries import get_submission_fields
 
@@ -24,7 +25,7 @@ def quote_loan(context: Context, _caller: CurrentAgent, terms: LoanTerms) -> Loa
         return service.quote_loan(db, terms)
 
 
-@router.get("/customers/{customer_id}/business")
+@router.get("/customers/{customer_id}/business", dependencies=[READ_SLOT])
 def get_customer_business(context: Context, caller: CurrentAgent, customer_id: Id) -> CustomerBusiness:
     """The customer's merchants and loans in the caller's branch."""
     with context.database.read() as db:

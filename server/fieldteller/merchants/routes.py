@@ -14,6 +14,7 @@ from fieldteller.merchants.schemas import (
     MerchantSearchQuery,
     MerchantSummary,
 )
+from fieldteller.read_slots import READ_SLOT
 from fieldteller.schemas import Page
 from fieldteller.submissions.queries import get_submission_fields
 
@@ -27,7 +28,7 @@ def submit_merchant(context: Context, caller: CurrentAgent, request: MerchantReq
         return service.load_detail(db, get_submission_fields(db, request.id))
 
 
-@router.get("")
+@router.get("", dependencies=[READ_SLOT])
 def search_merchants(
     context: Context, caller: CurrentAgent, query: Annotated[MerchantSearchQuery, Query()]
 ) -> Page[MerchantSummary]:

@@ -6,6 +6,7 @@ from fastapi.concurrency import run_in_threadpool
 from fieldteller.auth.dependencies import CurrentAgent
 from fieldteller.clock import get_utc_now
 from fieldteller.context import Context
+from fieldteller.read_slots import READ_SLOT
 from fieldteller.schemas import Id, Page
 from fieldteller.transactions import queries, service, transfers
 from fieldteller.transactions.schemas import (
@@ -58,7 +59,7 @@ def check_transfer(context: Context, caller: CurrentAgent, fields: TransferField
     return TransferCheck(holder_name=accounts.destination_holder_name)
 
 
-@router.get("/transactions")
+@router.get("/transactions", dependencies=[READ_SLOT])
 def list_transactions(
     context: Context, caller: CurrentAgent, query: Annotated[TransactionListQuery, Query()]
 ) -> Page[Transaction]:
@@ -66,7 +67,7 @@ def list_transactions(
         return queries.list_transactions(db, caller, query)
 
 
-@router.get("/transactions/summary")
+@router.get("/transactions/summary", dependencies=[READ_SLOT])
 def summarise_transactions(
     context: Context, caller: CurrentAgent, query: Annotated[TransactionSummaryQuery, Query()]
 ) -> TransactionSummary:
@@ -74,13 +75,13 @@ def summarise_transactions(
         return queries.summarise_transactions(db, caller, query)
 
 
-@router.get("/transactions/totals")
+@router.get("/transactions/totals", dependencies=[READ_SLOT])
 def get_daily_totals(context: Context, caller: CurrentAgent) -> DailyTotals:
     with context.database.read() as db:
         return queries.get_daily_totals(db, caller.id)
 
 
-@router.get("/transactions/{transaction_id}")
+@router.get("/transactions/{transaction_id}", dependencies=[READ_SLOT])
 def get_transaction(context: Context, caller: CurrentAgent, transaction_id: Id) -> Transaction:
     with context.database.read() as db:
         return queries.get_visible_transaction(db, caller, transaction_id)
