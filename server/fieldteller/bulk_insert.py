@@ -20,13 +20,17 @@ class _DriverColumn(NamedTuple):
     is_hashable: bool
 
 
+def get_placeholder(dialect: Dialect) -> str:
+    return PLACEHOLDERS_BY_PARAMSTYLE[dialect.paramstyle]
+
+
 def insert_rows(db: Session, model: type[Base], rows: Sequence[Mapping[str, Any]]) -> None:
     """Every row has the same keys. Only server-side defaults apply to the other columns."""
     if not rows:
         return
     connection = db.connection()
     columns = _get_driver_columns(model.__tablename__, connection.dialect)
-    placeholder = PLACEHOLDERS_BY_PARAMSTYLE[connection.dialect.paramstyle]
+    placeholder = get_placeholder(connection.dialect)
     column_list = ", ".join(columns[name].quoted_name for name in rows[0])
     expressions, bound_columns = [], []
     for name in rows[0]:

@@ -22,7 +22,7 @@ from fieldteller.submissions.models import Submission, SubmissionKind
 from fieldteller.submissions.schemas import SubmissionFields
 from fieldteller.submissions.service import is_replay
 from fieldteller.transactions.models import Transaction, TransactionStatus, TransactionType
-from fieldteller.transactions.notices import enqueue_notices
+from fieldteller.transactions.notices import enqueue_notices, load_recipients
 from fieldteller.transactions.queries import get_transaction
 
 
@@ -58,7 +58,8 @@ def post_reversal(db: Session, submission: Submission) -> None:
         transaction.owed_minor = transaction.amount_minor
     journal = _create_compensating_journal(transaction)
     post_journals(db, [journal], now)
-    enqueue_notices(db, [journal], now)
+    recipients = load_recipients(db, [journal.debit_account_id, journal.credit_account_id])
+    enqueue_notices(db, [journal], recipients, now)
     record_audit_event(
         db,
         "transaction.reversed",

@@ -1,21 +1,16 @@
 """The double-entry ledger. Every balance changes through `post_journals`."""
 
-from collections import Counter
-from collections.abc import Collection, Sequence
+from collections import defaultdict
+from collections.abc import Collection, Mapping, Sequence
 from datetime import datetime
 from typing import NamedTuple
 
-from sqlalchemy import bindparam, insert, select, update
+from sqlalchemy import bindparam, insert, select
 from sqlalchemy.orm import Session
 
-from fieldteller.bulk_insert import insert_rows
+from fieldteller.bulk_insert import get_placeholder, insert_rows
 from fieldteller.ledger.models import JournalKind, LedgerAccount, LedgerAccountKind, LedgerEntry
 
-_ADD_TO_BALANCE = (
-    update(LedgerAccount)
-    .where(LedgerAccount.id == bindparam("account_id"))
-    .values(balance_minor=LedgerAccount.balance_minor + bindparam("change_minor"))
-)
 _SELECT_BALANCES = (
     select(LedgerAccount.id, LedgerAccount.balance_minor)
     .where(LedgerAccount.id.in_(bindparam("account_ids", expanding=True)))
@@ -51,7 +46,7 @@ def post_journals(db: Session, journals: Sequence[Journal], posted_at: datetime)
     if not journals:
         return
     entries = []
-    balance_changes: Counter[str] = Counter()
+    balance_changes: defaultdict[str, int] = defaultdict(int)
     for journal in journals:
         for account_id, amount_minor in (
             (journal.debit_account_id, -journal.amount_minor),
@@ -67,12 +62,15 @@ def post_journals(db: Session, journals: Sequence[Journal], posted_at: datetime)
                     "created_at": posted_at,
                 }
             )
-    # Updating in id order gives concurrent writers one lock order.
-    db.connection().execute(
-        _ADD_TO_BALANCE,
-        [
-            {"account_id": account_id, "change_minor": change_minor}
-            for account_id, change_minor in sorted(balance_changes.items())
-        ],
-    )
+    _add_to_balances(db, balance_changes)
     insert_rows(db, LedgerEntry, entries)
+
+
+def _add_to_balances(db: Session, changes_minor: Mapping[str, int]) -> None:
+    """Updating in id order gives concurrent writers one lock order."""
+    connection = db.connection()
+    placeholder = get_placeholder(connection.dialect)
+    connection.exec_driver_sql(
+        f"UPDATE ledger_accounts SET balance_minor = balance_minor + {placeholder} WHERE id = {placeholder}",
+        [(changes_minor[account_id], account_id) for account_id in sorted(changes_minor)],
+    )

@@ -12,9 +12,10 @@ from fieldteller.agents.models import Agent
 from fieldteller.agents.service import EFFECTIVE_LIMIT_COLUMNS
 from fieldteller.auth.models import AgentSession
 from fieldteller.bank.models import BANK_ID, Bank
-from fieldteller.customers.models import Account, AccountStatus
+from fieldteller.customers.models import Account, AccountStatus, Customer
 from fieldteller.pin.models import DeviceEnrolment
 from fieldteller.transactions.models import Transaction
+from fieldteller.transactions.notices import Recipient, Recipients
 from fieldteller.transactions.schemas import CollectionRequest
 
 
@@ -44,6 +45,8 @@ class CreditedAccount(NamedTuple):
     id: str
     customer_id: str
     status: AccountStatus
+    account_number: str
+    holder_email: str | None
 
 
 def _match_ids(column: InstrumentedAttribute[str]) -> ColumnElement[bool]:
@@ -74,7 +77,11 @@ _SELECT_SESSIONS = select(
     AgentSession.ends_at,
     AgentSession.pin_failure_count,
 ).where(_match_ids(AgentSession.id))
-_SELECT_ACCOUNTS = select(Account.id, Account.customer_id, Account.status).where(_match_ids(Account.id))
+_SELECT_ACCOUNTS = (
+    select(Account.id, Account.customer_id, Account.status, Account.account_number, Customer.email)
+    .join(Customer, Customer.id == Account.customer_id)
+    .where(_match_ids(Account.id))
+)
 _SELECT_TRANSACTIONS = select(Transaction.__table__).where(_match_ids(Transaction.id))
 
 
@@ -86,6 +93,14 @@ class CollectionLookups:
     sessions: dict[str, SigningSession]
     accounts: dict[str, CreditedAccount]
     transactions: dict[str, dict[str, Any]]
+
+    @property
+    def recipients(self) -> Recipients:
+        return {
+            account.id: Recipient(account.account_number, account.holder_email)
+            for account in self.accounts.values()
+            if account.holder_email
+        }
 
 
 def load_collection_lookups(db: Session, requests: Sequence[CollectionRequest]) -> CollectionLookups:
@@ -100,7 +115,7 @@ def load_collection_lookups(db: Session, requests: Sequence[CollectionRequest]) 
     return CollectionLookups(
         signers={row.id: Signer(*row) for row in signers},
         sessions={row.id: SigningSession(*row) for row in sessions},
-        accounts={row.id: CreditedAccount(*row) for row in accounts},
+        accounts={account.id: account for account in map(CreditedAccount._make, accounts)},
         transactions={row.id: row._asdict() for row in stored},
     )
 

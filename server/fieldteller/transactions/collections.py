@@ -83,7 +83,7 @@ def post_collections(
         elif row["is_awaiting_device"] and not is_from_receipt:
             _store_unsigned_fields(db, request)
         results.append(CollectionResult(id=request.id, transaction=_create_outcome(row), error_code=None))
-    store_transactions(db, changes.new_rows, now)
+    store_transactions(db, changes.new_rows, lookups.recipients, now)
     store_recollection_links(db, changes.linked_originals)
     _reset_pin_failures(db, changes.new_rows, lookups)
     return results

@@ -1,7 +1,8 @@
 """The bank's own e-mail to a customer about each movement on their account."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from datetime import datetime
+from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import bindparam, select
@@ -29,17 +30,29 @@ _SELECT_RECIPIENTS = (
 )
 
 
-def enqueue_notices(db: Session, journals: Sequence[Journal], posted_at: datetime) -> None:
-    """Queue a notice for each customer account in `journals` whose holder has an e-mail address."""
-    account_ids = {journal.debit_account_id for journal in journals}
-    account_ids |= {journal.credit_account_id for journal in journals}
-    rows = db.connection().execute(_SELECT_RECIPIENTS, {"account_ids": list(account_ids)})
-    recipients = {row.id: row for row in rows}
+class Recipient(NamedTuple):
+    account_number: str
+    email: str
+
+
+# By account id. An account whose holder has no e-mail address is absent.
+Recipients = Mapping[str, Recipient]
+
+
+def load_recipients(db: Session, account_ids: Sequence[str]) -> Recipients:
+    rows = db.connection().execute(_SELECT_RECIPIENTS, {"account_ids": account_ids})
+    return {row.id: Recipient(row.account_number, row.email) for row in rows}
+
+
+def enqueue_notices(
+    db: Session, journals: Sequence[Journal], recipients: Recipients, posted_at: datetime
+) -> None:
+    """Queue a notice for each account in `journals` that has a recipient."""
     if not recipients:
         return
     bank = get_bank(db)
     notices = [
-        _create_notice(bank, recipient.email, recipient.account_number, journal, direction, posted_at)
+        _create_notice(bank, recipient, journal, direction, posted_at)
         for journal in journals
         for account_id, direction in (
             (journal.debit_account_id, "taken from"),
@@ -51,15 +64,15 @@ def enqueue_notices(db: Session, journals: Sequence[Journal], posted_at: datetim
 
 
 def _create_notice(
-    bank: Bank, email: str, account_number: str, journal: Journal, direction: str, posted_at: datetime
+    bank: Bank, recipient: Recipient, journal: Journal, direction: str, posted_at: datetime
 ) -> Mail:
     amount = format_money(journal.amount_minor, bank.currency, bank.minor_units)
     local_time = posted_at.astimezone(ZoneInfo(bank.time_zone))
     return Mail(
-        to=email,
+        to=recipient.email,
         subject=f"{bank.name}: {_TITLES[journal.kind]}",
         text=(
-            f"{amount} was {direction} your account ending in {account_number[-4:]}.\n\n"
+            f"{amount} was {direction} your account ending in {recipient.account_number[-4:]}.\n\n"
             f"{_TITLES[journal.kind]}: {local_time:%d %b %Y, %H:%M}\n"
             f"Receipt no.: {format_receipt_number(journal.source_id)}\n\n"
             f"If this does not match your receipt, contact {bank.name}.\n"

@@ -11,7 +11,7 @@ from fieldteller.bulk_insert import insert_rows
 from fieldteller.ledger.models import JournalKind
 from fieldteller.ledger.service import Journal, post_journals
 from fieldteller.transactions.models import Transaction, TransactionStatus
-from fieldteller.transactions.notices import enqueue_notices
+from fieldteller.transactions.notices import Recipients, enqueue_notices
 from fieldteller.transactions.signatures import SignedFields
 
 TransactionRow = Mapping[str, Any]
@@ -44,14 +44,16 @@ def create_journal(row: TransactionRow) -> Journal:
     )
 
 
-def store_transactions(db: Session, rows: Sequence[TransactionRow], now: datetime) -> None:
+def store_transactions(
+    db: Session, rows: Sequence[TransactionRow], recipients: Recipients, now: datetime
+) -> None:
     """Insert `rows` with their audit events, and the entries and notices of those that are posted."""
     if not rows:
         return
     insert_rows(db, Transaction, rows)
     journals = [create_journal(row) for row in rows if row["status"] == TransactionStatus.POSTED]
     post_journals(db, journals, now)
-    enqueue_notices(db, journals, now)
+    enqueue_notices(db, journals, recipients, now)
     record_audit_events(
         db,
         [

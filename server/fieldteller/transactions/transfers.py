@@ -18,6 +18,7 @@ from fieldteller.ledger.service import get_balances, lock_balances
 from fieldteller.pin.proofs import consume_pin_proof
 from fieldteller.transactions.limits import find_limit_error, sum_daily_amounts
 from fieldteller.transactions.models import TransactionStatus, TransactionType
+from fieldteller.transactions.notices import load_recipients
 from fieldteller.transactions.queries import find_transaction
 from fieldteller.transactions.rows import store_transactions
 from fieldteller.transactions.schemas import Transaction, TransferFields, TransferRequest
@@ -80,7 +81,8 @@ def post_transfer(db: Session, caller: Caller, request: TransferRequest, now: da
         "recorded_at": now,
         "receipt_secret": secrets.token_hex(RECEIPT_SECRET_BYTE_COUNT),
     }
-    store_transactions(db, [row], now)
+    recipients = load_recipients(db, [accounts.source.id, accounts.destination.id])
+    store_transactions(db, [row], recipients, now)
 
 
 def _get_transfer_accounts(db: Session, agent: Profile, fields: TransferFields) -> TransferAccounts:
