@@ -3,12 +3,16 @@
 import asyncio
 from collections import deque
 from collections.abc import Callable, Sequence
+from contextlib import suppress
 from typing import Generic, NamedTuple, TypeVar
 
 from fastapi.concurrency import run_in_threadpool
 
 ItemT = TypeVar("ItemT")
 ResultT = TypeVar("ResultT")
+Callback = Callable[[], object]
+
+MAX_RESULT_DELAY_SECONDS = 0.2
 
 
 class _Entry(NamedTuple, Generic[ItemT, ResultT]):
@@ -55,3 +59,34 @@ class GroupExecutor(Generic[ItemT, ResultT]):
         else:
             for entry, result in zip(group, results, strict=True):
                 entry.future.set_result(result)
+
+
+class PipelinedGroupExecutor(GroupExecutor[ItemT, ResultT]):
+    """While groups follow one another, returns each group's results during the next group's commit.
+
+    A commit waits for the disk without the interpreter lock, so responses that are encoded then do
+    not slow the writer. `commit_items` calls its second argument just before it commits.
+    """
+
+    def __init__(
+        self, commit_items: Callable[[Sequence[ItemT], Callback], Sequence[ResultT]], max_group_size: int
+    ) -> None:
+        super().__init__(lambda items: commit_items(items, self._signal_commit_start), max_group_size)
+        self._can_return_results = asyncio.Event()
+
+    async def execute_item(self, item: ItemT) -> ResultT:
+        self._loop = asyncio.get_running_loop()
+        result = await super().execute_item(item)
+        # The next group may be waiting for a lock.
+        with suppress(TimeoutError):
+            async with asyncio.timeout(MAX_RESULT_DELAY_SECONDS):
+                await self._can_return_results.wait()
+        return result
+
+    async def _execute_group(self, group: list[_Entry[ItemT, ResultT]]) -> None:
+        self._can_return_results.clear()
+        await super()._execute_group(group)
+        self._can_return_results.set()
+
+    def _signal_commit_start(self) -> None:
+        self._loop.call_soon_threadsafe(self._can_return_results.set)

@@ -8,7 +8,7 @@ from fieldteller.auth.schemas import Caller
 from fieldteller.clock import get_utc_now
 from fieldteller.context import AppContext
 from fieldteller.errors import ApiError, ErrorCode
-from fieldteller.group_execution import GroupExecutor
+from fieldteller.group_execution import Callback, GroupExecutor, PipelinedGroupExecutor
 from fieldteller.transactions.collections import post_collections
 from fieldteller.transactions.queries import get_transactions_by_id, get_visible_transaction
 from fieldteller.transactions.schemas import (
@@ -36,7 +36,7 @@ class CollectionCommitters:
 
     def __init__(self, context: AppContext) -> None:
         self._singles = GroupExecutor(partial(commit_collections, context), MAX_BATCH_SIZE)
-        self._batches = GroupExecutor(partial(commit_batches, context), MAX_BATCH_COUNT_PER_COMMIT)
+        self._batches = PipelinedGroupExecutor(partial(commit_batches, context), MAX_BATCH_COUNT_PER_COMMIT)
 
     async def post_collection(self, agent_id: str, request: CollectionRequest) -> Transaction:
         """Return the stored transaction. A collection stored as failed is committed, then raised."""
@@ -70,10 +70,13 @@ def commit_collections(
     return [result.error_code or transactions_by_id[result.id] for result in results]
 
 
-def commit_batches(context: AppContext, batches: Sequence[BatchRequest]) -> list[list[CollectionResult]]:
+def commit_batches(
+    context: AppContext, batches: Sequence[BatchRequest], on_commit_start: Callback
+) -> list[list[CollectionResult]]:
     requests = [item for batch in batches for item in batch.items if isinstance(item, CollectionRequest)]
     with context.database.write() as db:
         results = iter(post_collections(db, context.settings, requests, get_utc_now()))
+        on_commit_start()
     return [
         [
             next(results)

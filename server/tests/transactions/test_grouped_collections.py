@@ -50,7 +50,7 @@ def test_each_batch_gets_the_results_of_its_own_items(context, device, account):
     malformed_body = {"id": device.sign_collection(account)["id"]}
     bodies = [[malformed_body, device.sign_collection(account)], [], [device.sign_collection(account)]]
 
-    results = commit_batches(context, [BatchRequest(items=items) for items in bodies])
+    results = commit_batches(context, [BatchRequest(items=items) for items in bodies], lambda: None)
 
     assert [[result.id for result in batch] for batch in results] == [
         [item["id"] for item in items] for items in bodies
