@@ -19,6 +19,8 @@ SHUTDOWN_TIMEOUT_SECONDS = 20
 # A worker that imports a large spreadsheet answers its supervisor slowly.
 WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 60
 MAX_WEBSOCKET_MESSAGE_BYTE_COUNT = 16 * 1024
+# At the default of 700, nearly every request starts a garbage collection.
+GC_THRESHOLD_OBJECT_COUNT = 10_000
 
 logger = structlog.get_logger()
 
@@ -28,8 +30,9 @@ def create_production_app() -> ASGIApp:
     configure_logging()
     settings = Settings()
     app = create_app(settings, SmtpMailer(settings))
-    # A full collection would otherwise traverse every module, route and model, and pause all requests.
+    # A full garbage collection would otherwise traverse every module, route and model, and pause all requests.
     gc.freeze()
+    gc.set_threshold(GC_THRESHOLD_OBJECT_COUNT)
     logger.info("worker_started", version=app.version, pid=os.getpid())
     return RequestLogMiddleware(app)
 

@@ -8,7 +8,7 @@ from fieldteller.auth.schemas import Caller
 from fieldteller.clock import get_utc_now
 from fieldteller.context import AppContext
 from fieldteller.errors import ApiError, ErrorCode
-from fieldteller.group_execution import Callback, GroupExecutor, PipelinedGroupExecutor
+from fieldteller.group_execution import Callback, PipelinedGroupExecutor
 from fieldteller.transactions.collections import post_collections
 from fieldteller.transactions.queries import get_transactions_by_id, get_visible_transaction
 from fieldteller.transactions.schemas import (
@@ -35,7 +35,7 @@ class CollectionCommitters:
     """One worker's queues of single collections and of batches."""
 
     def __init__(self, context: AppContext) -> None:
-        self._singles = GroupExecutor(partial(commit_collections, context), MAX_BATCH_SIZE)
+        self._singles = PipelinedGroupExecutor(partial(commit_collections, context), MAX_BATCH_SIZE)
         self._batches = PipelinedGroupExecutor(partial(commit_batches, context), MAX_BATCH_COUNT_PER_COMMIT)
 
     async def post_collection(self, agent_id: str, request: CollectionRequest) -> Transaction:
@@ -55,7 +55,7 @@ class CollectionCommitters:
 
 
 def commit_collections(
-    context: AppContext, items: Sequence[AgentCollection]
+    context: AppContext, items: Sequence[AgentCollection], on_commit_start: Callback
 ) -> list[Transaction | ErrorCode]:
     """Return each item's stored transaction, or the reason why it was not stored."""
     with context.database.write() as db:
@@ -67,6 +67,7 @@ def commit_collections(
             required_agent_ids=[item.agent_id for item in items],
         )
         transactions_by_id = get_transactions_by_id(db, [result.id for result in results])
+        on_commit_start()
     return [result.error_code or transactions_by_id[result.id] for result in results]
 
 
