@@ -30,7 +30,7 @@ def create_production_app() -> ASGIApp:
     configure_logging()
     settings = Settings()
     app = create_app(settings, SmtpMailer(settings))
-    # A full garbage collection would otherwise traverse every module, route and model, and pause all requests.
+    # The garbage collector would otherwise traverse every module, route and model, and pause all requests.
     gc.freeze()
     gc.set_threshold(GC_THRESHOLD_OBJECT_COUNT)
     logger.info("worker_started", version=app.version, pid=os.getpid())
