@@ -11,7 +11,8 @@ from sqlalchemy.orm import Session
 from fieldteller.columns import Base
 
 PLACEHOLDERS_BY_PARAMSTYLE = {"qmark": "?", "pyformat": "%s"}
-MAX_ROW_COUNT_PER_STATEMENT = 200
+# The driver caches a prepared statement for each row count, and its memory grows with that count.
+MAX_ROW_COUNT_PER_STATEMENT = 100
 
 
 class _DriverColumn(NamedTuple):

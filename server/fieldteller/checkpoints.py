@@ -13,6 +13,7 @@ from sqlalchemy import event, text
 from fieldteller.database import Database
 
 MIN_INTERVAL_SECONDS = 0.05
+RETRY_DELAY_SECONDS = 5
 
 logger = structlog.get_logger()
 
@@ -45,6 +46,7 @@ def run_background_checkpoints(database: Database) -> Iterator[None]:
                 run_checkpoint(database)
             except Exception:
                 logger.exception("checkpoint_failed")
+                stop_requested.wait(RETRY_DELAY_SECONDS)
 
     event.listen(database.write_engine, "checkin", lambda *_arguments: write_ended.set())
     thread = Thread(target=run_until_stopped, name="checkpoints", daemon=True)

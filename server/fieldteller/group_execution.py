@@ -68,6 +68,8 @@ class PipelinedGroupExecutor(GroupExecutor[ItemT, ResultT]):
     not slow the writer. `commit_items` calls its second argument just before it commits.
     """
 
+    _loop: asyncio.AbstractEventLoop
+
     def __init__(
         self, commit_items: Callable[[Sequence[ItemT], Callback], Sequence[ResultT]], max_group_size: int
     ) -> None:
@@ -75,15 +77,15 @@ class PipelinedGroupExecutor(GroupExecutor[ItemT, ResultT]):
         self._can_return_results = asyncio.Event()
 
     async def execute_item(self, item: ItemT) -> ResultT:
-        self._loop = asyncio.get_running_loop()
         result = await super().execute_item(item)
-        # The next group may be waiting for a lock.
+        # The timeout applies when the next group waits for a lock, and so starts no commit.
         with suppress(TimeoutError):
             async with asyncio.timeout(MAX_RESULT_DELAY_SECONDS):
                 await self._can_return_results.wait()
         return result
 
     async def _execute_group(self, group: list[_Entry[ItemT, ResultT]]) -> None:
+        self._loop = asyncio.get_running_loop()
         self._can_return_results.clear()
         await super()._execute_group(group)
         self._can_return_results.set()

@@ -17,6 +17,9 @@ def render_item(kind: str, item: object, _autogen_context: object) -> str | Lite
 
 
 def run_migrations(connection: Connection) -> None:
+    if connection.dialect.name == "sqlite":
+        # The writer keeps statement journals in memory, and a migration's can be as large as a table.
+        connection.exec_driver_sql("PRAGMA temp_store = DEFAULT")
     context.configure(
         connection=connection, target_metadata=load_metadata(), render_as_batch=True, render_item=render_item
     )

@@ -42,9 +42,11 @@ def test_collection_posts_while_every_read_is_blocked(device, account, blocked_r
     assert not any(future.done() for future in blocked_reads)
 
 
-@pytest.mark.usefixtures("blocked_reads")
-def test_anonymous_read_is_refused_without_waiting(client):
-    assert client.get("/customers").status_code == 401
+def test_anonymous_read_is_refused_without_waiting(client, blocked_reads):
+    response = client.get("/customers")
+
+    assert response.status_code == 401
+    assert not any(future.done() for future in blocked_reads)
 
 
 def test_failed_read_releases_its_slot(client, device):
@@ -53,4 +55,5 @@ def test_failed_read_releases_its_slot(client, device):
     response = device.get("/transactions", cursor="not-a-cursor")
 
     assert response.status_code == 422
+    wait_for_count(read_semaphore.acquire_calls, 1)
     assert not read_semaphore.locked()

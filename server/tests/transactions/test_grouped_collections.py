@@ -2,6 +2,8 @@
 
 from unittest.mock import Mock
 
+import pytest
+
 from fieldteller.errors import ErrorCode
 from fieldteller.transactions.schemas import BatchRequest, CollectionRequest
 from fieldteller.transactions.service import AgentCollection, commit_batches, commit_collections
@@ -57,3 +59,12 @@ def test_each_batch_gets_the_results_of_its_own_items(context, device, account):
     assert [[result.id for result in batch] for batch in results] == [
         [item["id"] for item in items] for items in bodies
     ]
+
+
+@pytest.mark.parametrize("commit_items", [commit_collections, commit_batches])
+def test_commit_start_is_signalled_once(context, commit_items):
+    on_commit_start = Mock()
+
+    commit_items(context, [], on_commit_start)
+
+    on_commit_start.assert_called_once()
