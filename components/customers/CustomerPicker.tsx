@@ -12,6 +12,8 @@ import type { CustomerSummary } from '@/lib/api/types';
 
 /** About as many as fit above the keyboard. Rendering rows is most of the cost of a keystroke. */
 const MATCH_ROW_COUNT = 6;
+/** About as many as fit on the screen without the keyboard. */
+const RECENT_ROW_COUNT = 10;
 
 export interface CustomerPickerProps {
   onSelect(customer: CustomerSummary): void;
@@ -26,6 +28,7 @@ export function CustomerPicker({ onSelect, onNewCustomer }: CustomerPickerProps)
   const search = useCustomerSearch(query);
   const brandColors = useBrandColors();
   const hasQuery = query.trim() !== '';
+  const initialRowCount = hasQuery ? MATCH_ROW_COUNT : RECENT_ROW_COUNT;
 
   const selectCustomer = useCallback(
     (customer: CustomerSummary) => {
@@ -58,7 +61,7 @@ export function CustomerPicker({ onSelect, onNewCustomer }: CustomerPickerProps)
       <CustomerResults
         search={search}
         hasQuery={hasQuery}
-        maxRowCount={hasQuery && query !== expandedQuery ? MATCH_ROW_COUNT : Infinity}
+        maxRowCount={query === expandedQuery ? Infinity : initialRowCount}
         onSelect={selectCustomer}
         onShowAll={() => setExpandedQuery(query)}
       />

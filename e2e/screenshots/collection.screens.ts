@@ -23,6 +23,8 @@ test('collection steps', async ({ device, captureScreen }) => {
   await device.getButton('Collect cash').click();
   await expect(device.getText('Recent')).toBeVisible();
   await captureScreen('collect-customer');
+  await device.getButton(/^Show \d+ more$/).scrollIntoViewIfNeeded();
+  await captureScreen('collect-customer-more');
 
   await device.getButton('New customer').click();
   await captureScreen('collect-new-customer');

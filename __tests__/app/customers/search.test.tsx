@@ -9,7 +9,10 @@ import { advanceApp, renderApp, type RenderAppOptions } from '@/__tests__/suppor
 
 const SEARCH_DEBOUNCE_MS = 300;
 const UNAVAILABLE = respondWithError(503, 'service_unavailable');
-const NAMESAKES = Array.from({ length: 9 }, () => createCustomer({ fullName: 'Mary Atieno' }));
+
+function createNamesakes(count: number) {
+  return Array.from({ length: count }, () => createCustomer({ fullName: 'Mary Atieno' }));
+}
 
 function openCustomers(options: RenderAppOptions = {}) {
   const customers = [CUSTOMER, createCustomer({ fullName: "Zoë N'Diaye-Okoro" })];
@@ -27,6 +30,20 @@ describe('Customers', () => {
     await openCustomers();
 
     expect(screen.getByText('+254 700 000 123 · Business')).toBeOnTheScreen();
+  });
+
+  it('shows the first ten recent customers', async () => {
+    await openCustomers({ customers: createNamesakes(12) });
+
+    expect(screen.getAllByText('Mary Atieno')).toHaveLength(10);
+  });
+
+  it('shows the other recent customers on request', async () => {
+    await openCustomers({ customers: createNamesakes(12) });
+
+    await pressButton('Show 2 more');
+
+    expect(screen.getAllByText('Mary Atieno')).toHaveLength(12);
   });
 
   it('says when there are no recent customers', async () => {
@@ -48,7 +65,7 @@ describe('Customers', () => {
   });
 
   it('shows the first six matches', async () => {
-    await openCustomers({ customers: NAMESAKES, isOnline: false });
+    await openCustomers({ customers: createNamesakes(9), isOnline: false });
 
     await searchFor('mary');
 
@@ -56,7 +73,7 @@ describe('Customers', () => {
   });
 
   it('shows the other matches on request', async () => {
-    await openCustomers({ customers: NAMESAKES, isOnline: false });
+    await openCustomers({ customers: createNamesakes(9), isOnline: false });
     await searchFor('mary');
 
     await pressButton('Show 3 more');
