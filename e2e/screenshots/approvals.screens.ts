@@ -49,7 +49,12 @@ test('Deciding a submission', async ({ page, device, captureScreen }) => {
   await device.getButton('Reject').click();
   await device.getButton('Continue').click();
   await captureScreen('approval-reject');
+  await device.getField('Reason').fill('The ID photo is blurred');
   await device.getButton('Close').click();
+  await device.getButton('Go back').click();
+  await expect(device.getText('Discard this rejection?')).toBeVisible();
+  await captureScreen('approval-discard');
+  await device.getButton('Keep editing').click();
   await device.getButton('Approve').click();
   await captureScreen('approval-pin');
   await device.enterPin(COVERING_SUPERVISOR.pin!);
