@@ -22,8 +22,8 @@ def run_checkpoint(database: Database) -> None:
     """Run a checkpoint inside another connection's read transaction.
 
     Before SQLite 3.51.3, a checkpoint that overlaps a writer's reset of the log can lose commits
-    (https://sqlite.org/wal.html#walresetbug). An open read transaction blocks either the reset or
-    the checkpoint's copy, so the two cannot overlap.
+    (the WAL-reset bug). An open read transaction blocks either the reset or the checkpoint's copy,
+    so the two cannot overlap.
     """
     with database.read() as db, closing(database.read_engine.raw_connection()) as connection:
         db.execute(text("SELECT 1 FROM sqlite_schema LIMIT 1"))
