@@ -8,6 +8,7 @@ from typing import Any, NamedTuple
 from sqlalchemy import JSON, Dialect
 from sqlalchemy.orm import Session
 
+from fieldteller.chunks import split_into_chunks
 from fieldteller.columns import Base
 
 PLACEHOLDERS_BY_PARAMSTYLE = {"qmark": "?", "pyformat": "%s"}
@@ -44,8 +45,7 @@ def insert_rows(db: Session, model: type[Base], rows: Sequence[Mapping[str, Any]
             bound_columns.append(_convert_values(values, columns[name]))
     row_expression = f"({', '.join(expressions)})"
     bound_rows = list(zip(*bound_columns, strict=True))
-    for start in range(0, len(rows), MAX_ROW_COUNT_PER_STATEMENT):
-        chunk = bound_rows[start : start + MAX_ROW_COUNT_PER_STATEMENT]
+    for chunk in split_into_chunks(bound_rows, MAX_ROW_COUNT_PER_STATEMENT):
         row_list = ", ".join([row_expression] * len(chunk))
         connection.exec_driver_sql(
             f"INSERT INTO {model.__tablename__} ({column_list}) VALUES {row_list}",

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from collections.abc import Collection
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from fieldteller.audit.service import record_audit_event
@@ -16,7 +16,7 @@ from fieldteller.customers.search import search_customer_ids
 from fieldteller.customers.service import update_customer
 from fieldteller.errors import InvalidFieldError
 from fieldteller.pagination import PageQuery, fetch_page
-from fieldteller.records import get_record
+from fieldteller.records import get_record, has_rows
 
 
 def fetch_customer_page(db: Session, page_query: PageQuery) -> tuple[list[Customer], str | None]:
@@ -56,10 +56,14 @@ def correct_customer(
         return
     if "date_of_birth" in changed_names:
         validate_date_of_birth(fields.date_of_birth, get_current_business_date(db))
-    has_same_document = exists().where(
-        Customer.id_number == fields.id_number, Customer.id_type == fields.id_type, Customer.id != customer_id
+    has_same_document = has_rows(
+        db,
+        Customer,
+        Customer.id_number == fields.id_number,
+        Customer.id_type == fields.id_type,
+        Customer.id != customer_id,
     )
-    if db.scalar(select(has_same_document)):
+    if has_same_document:
         raise InvalidFieldError(
             "idNumber", "id_number_taken", "another customer has this idType and idNumber"
         )

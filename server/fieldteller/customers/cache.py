@@ -4,6 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from fieldteller.agents.schemas import Profile
+from fieldteller.chunks import split_into_chunks
 from fieldteller.customers.models import Customer
 from fieldteller.customers.summaries import load_customer_summaries
 from fieldteller.transactions.models import HISTORY_SORT_COLUMNS, Transaction
@@ -19,8 +20,8 @@ def encode_customer_cache(db: Session, agent: Profile) -> str:
     customer_ids, recent_count = _choose_customer_ids(db, agent)
     items = ",".join(
         summary.model_dump_json(by_alias=True)
-        for start in range(0, len(customer_ids), CHUNK_SIZE)
-        for summary in load_customer_summaries(db, customer_ids[start : start + CHUNK_SIZE], agent.branch_id)
+        for chunk in split_into_chunks(customer_ids, CHUNK_SIZE)
+        for summary in load_customer_summaries(db, chunk, agent.branch_id)
     )
     return f'{{"items":[{items}],"recentCount":{recent_count}}}'
 

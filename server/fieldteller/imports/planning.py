@@ -1,12 +1,13 @@
 """Compares rows with each other and with the database, and decides what is new."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass, field
-from typing import Any, TypeVar
+from typing import Any
 
 from sqlalchemy import Row, and_, func, select
 from sqlalchemy.orm import Session
 
+from fieldteller.chunks import split_into_chunks
 from fieldteller.columns import create_id
 from fieldteller.customers.models import Account, Customer, IdType
 from fieldteller.imports.columns import HEADINGS
@@ -15,7 +16,6 @@ from fieldteller.ledger.models import JournalKind, LedgerEntry
 
 CHUNK_SIZE = 2000
 
-ItemT = TypeVar("ItemT")
 DocumentKey = tuple[IdType, str]
 StoredRow = Row[*tuple[Any, ...]]
 
@@ -26,10 +26,6 @@ class ImportPlan:
 
     new_customers: list[tuple[str, ImportRow]] = field(default_factory=list)
     new_accounts: list[tuple[str, ImportRow]] = field(default_factory=list)
-
-
-def split_into_chunks(items: Sequence[ItemT]) -> Iterator[Sequence[ItemT]]:
-    return (items[start : start + CHUNK_SIZE] for start in range(0, len(items), CHUNK_SIZE))
 
 
 def check_repeated_rows(rows: Sequence[ImportRow], report: ImportReport) -> None:
@@ -51,7 +47,7 @@ def plan_import(db: Session, rows: Sequence[ImportRow], report: ImportReport) ->
     """Stored customers and accounts are never changed, so a second run plans nothing."""
     plan = ImportPlan()
     new_customer_ids: dict[DocumentKey, str] = {}
-    for chunk in split_into_chunks(rows):
+    for chunk in split_into_chunks(rows, CHUNK_SIZE):
         stored_customers = _load_customers(db, chunk)
         stored_accounts = _load_accounts(db, chunk)
         for row in chunk:

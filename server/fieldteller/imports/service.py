@@ -13,12 +13,13 @@ from fieldteller.audit.service import record_audit_event
 from fieldteller.bank.branches import list_branches
 from fieldteller.bank.models import BANK_ID, Bank
 from fieldteller.bank.service import get_bank, get_current_business_date
+from fieldteller.chunks import split_into_chunks
 from fieldteller.clock import get_utc_now
 from fieldteller.columns import create_id
 from fieldteller.customers.models import Account, Customer, CustomerNameWord
 from fieldteller.customers.service import create_customer_values, create_name_word_values
 from fieldteller.database import Database
-from fieldteller.imports.planning import check_repeated_rows, plan_import, split_into_chunks
+from fieldteller.imports.planning import CHUNK_SIZE, check_repeated_rows, plan_import
 from fieldteller.imports.report import FileError, ImportReport, ImportRow
 from fieldteller.imports.rows import ReferenceData, create_cell_parsers, parse_record
 from fieldteller.imports.tables import read_table
@@ -87,7 +88,7 @@ def import_customers(
             (_insert_accounts, plan.new_accounts),
         ):
             # In id order, the indexes on customer ids are written page by page instead of at random.
-            for chunk in split_into_chunks(sorted(items, key=itemgetter(0))):
+            for chunk in split_into_chunks(sorted(items, key=itemgetter(0)), CHUNK_SIZE):
                 insert_chunk(db, chunk, now)
                 done_count += len(chunk)
                 report_progress("Saving", done_count, report.new_customer_count + report.new_account_count)
@@ -120,7 +121,7 @@ def _parse_file(
         report.add_problem(None, None, str(error))
         return []
     rows = []
-    for chunk in split_into_chunks(table.records):
+    for chunk in split_into_chunks(table.records, CHUNK_SIZE):
         rows += [row for record in chunk if (row := parse_record(record, parsers, report))]
         report.row_count += len(chunk)
         report_progress("Checking", report.row_count, len(table.records))
