@@ -1,9 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { COVERING_SUPERVISOR } from '../support/cash';
 import { test } from '../support/fixtures';
-import { AGENT, findLogin, NEW_AGENT, SUPERVISOR } from '../support/logins';
-
-const COVERING_SUPERVISOR = findLogin(({ name }) => name === 'Samuel Njoroge');
+import { AGENT, NEW_AGENT, SUPERVISOR } from '../support/logins';
 
 test('Approvals that are blocked', async ({ page, device, captureScreen }) => {
   await device.signIn(SUPERVISOR);

@@ -1,38 +1,21 @@
 """More reads than the server has threads, each blocked in its query until the test ends."""
 
-from concurrent.futures import ThreadPoolExecutor
-from threading import Event, Semaphore
-
 import pytest
 
 from fieldteller.app import THREAD_COUNT
 from fieldteller.read_slots import SQLITE_SLOT_COUNT
-from tests.support.concurrency import TIMEOUT_SECONDS, CountingSemaphore, wait_for_count
+from tests.support.concurrency import BlockingStub, CountingSemaphore, send_blocked_requests, wait_for_count
 
 
 @pytest.fixture
 def blocked_reads(client, device, monkeypatch):
     """Yield the pending responses once every read has reached the server."""
-    blocked_calls = Semaphore(0)
-    is_released = Event()
-
-    def block_until_released(*_arguments):
-        blocked_calls.release()
-        is_released.wait(TIMEOUT_SECONDS)
-        return []
-
-    monkeypatch.setattr("fieldteller.customers.routes.search_customer_ids", block_until_released)
-    client.app.state.read_semaphore = read_semaphore = CountingSemaphore(SQLITE_SLOT_COUNT)
-    read_count = THREAD_COUNT + 1
-    with ThreadPoolExecutor(read_count) as executor:
-        futures = [executor.submit(device.get, "/customers", q="Amina") for _ in range(read_count)]
-        try:
-            wait_for_count(read_semaphore.acquire_calls, read_count)
-            wait_for_count(blocked_calls, SQLITE_SLOT_COUNT)
-            yield futures
-        finally:
-            is_released.set()
-    assert {future.result().status_code for future in futures} == {200}
+    stub = BlockingStub(return_value=[])
+    monkeypatch.setattr("fieldteller.customers.routes.search_customer_ids", stub)
+    client.app.state.read_semaphore = semaphore = CountingSemaphore(SQLITE_SLOT_COUNT)
+    paths = ["/customers?q=Amina"] * (THREAD_COUNT + 1)
+    with send_blocked_requests(device.get, paths, semaphore, stub) as futures:
+        yield futures
 
 
 def test_collection_posts_while_every_read_is_blocked(device, account, blocked_reads):

@@ -1,7 +1,8 @@
 import asyncio
 import time
 from concurrent.futures import ThreadPoolExecutor
-from threading import Semaphore
+from contextlib import contextmanager
+from threading import Event, Semaphore
 
 # Bounds only a failing test.
 TIMEOUT_SECONDS = 60
@@ -13,11 +14,43 @@ class CountingSemaphore(asyncio.Semaphore):
 
     def __init__(self, slot_count):
         super().__init__(slot_count)
+        self.slot_count = slot_count
         self.acquire_calls = Semaphore(0)
 
     async def acquire(self):
         self.acquire_calls.release()
         return await super().acquire()
+
+
+class BlockingStub:
+    """Blocks each call until `is_released` is set, and then returns `return_value`."""
+
+    def __init__(self, return_value=None):
+        self.blocked_calls = Semaphore(0)
+        self.is_released = Event()
+        self._return_value = return_value
+
+    def __call__(self, *_arguments):
+        self.blocked_calls.release()
+        self.is_released.wait(TIMEOUT_SECONDS)
+        return self._return_value
+
+
+@contextmanager
+def send_blocked_requests(send_request, arguments, semaphore, stub):
+    """Yield the pending responses once each request has reached `semaphore`, and `stub` blocks every slot.
+
+    Every response must be a 200 after the block exits.
+    """
+    with ThreadPoolExecutor(len(arguments)) as executor:
+        futures = [executor.submit(send_request, argument) for argument in arguments]
+        try:
+            wait_for_count(semaphore.acquire_calls, len(arguments))
+            wait_for_count(stub.blocked_calls, semaphore.slot_count)
+            yield futures
+        finally:
+            stub.is_released.set()
+    assert {future.result().status_code for future in futures} == {200}
 
 
 def wait_for_count(semaphore, expected_count):
