@@ -149,13 +149,13 @@ describe('useRecentDuplicate', () => {
   });
 
   it('ignores another agent’s payment from a supervisor’s branch history', async () => {
-    const colleagues = createTransaction({ agentId: 'colleague-id' });
-    const listTransactions = ({ query }) => createPage(query.scope === 'branch' ? [colleagues] : []);
+    const otherAgentPayment = createTransaction({ agentId: 'other-agent-id' });
+    const listTransactions = ({ query }) => createPage(query.scope === 'branch' ? [otherAgentPayment] : []);
     const device = await startDevice({ stubs: { 'GET /transactions': listTransactions } });
 
     const result = await renderOnDevice(device, () => ({
       branchRowCount: useTransactionList({ scope: 'branch' }).transactions.length,
-      duplicate: useRecentDuplicate(colleagues),
+      duplicate: useRecentDuplicate(otherAgentPayment),
     }));
 
     expect(result.current).toEqual({ branchRowCount: 1, duplicate: null });

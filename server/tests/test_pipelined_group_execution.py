@@ -1,4 +1,4 @@
-"""Each test runs two groups of one item, and blocks the second at a chosen step."""
+"""Groups have one item each, and `BlockingCommit` blocks the second group at a chosen step."""
 
 import asyncio
 from contextlib import asynccontextmanager

@@ -10,7 +10,7 @@ import { advanceApp, renderApp, type RenderAppOptions } from '@/__tests__/suppor
 const SEARCH_DEBOUNCE_MS = 300;
 const UNAVAILABLE = respondWithError(503, 'service_unavailable');
 
-function createNamesakes(count: number) {
+function createCustomersWithSameName(count: number) {
   return Array.from({ length: count }, () => createCustomer({ fullName: 'Mary Atieno' }));
 }
 
@@ -33,13 +33,13 @@ describe('Customers', () => {
   });
 
   it('shows the first ten recent customers', async () => {
-    await openCustomers({ customers: createNamesakes(12) });
+    await openCustomers({ customers: createCustomersWithSameName(12) });
 
     expect(screen.getAllByText('Mary Atieno')).toHaveLength(10);
   });
 
   it('shows the other recent customers on request', async () => {
-    await openCustomers({ customers: createNamesakes(12) });
+    await openCustomers({ customers: createCustomersWithSameName(12) });
 
     await pressButton('Show 2 more');
 
@@ -65,7 +65,7 @@ describe('Customers', () => {
   });
 
   it('shows the first six matches', async () => {
-    await openCustomers({ customers: createNamesakes(9), isOnline: false });
+    await openCustomers({ customers: createCustomersWithSameName(9), isOnline: false });
 
     await searchFor('mary');
 
@@ -73,7 +73,7 @@ describe('Customers', () => {
   });
 
   it('shows the other matches on request', async () => {
-    await openCustomers({ customers: createNamesakes(9), isOnline: false });
+    await openCustomers({ customers: createCustomersWithSameName(9), isOnline: false });
     await searchFor('mary');
 
     await pressButton('Show 3 more');

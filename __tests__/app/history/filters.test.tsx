@@ -7,14 +7,14 @@ import { renderApp, type RenderAppOptions } from '@/__tests__/support/renderApp'
 import type { TestDevice } from '@/__tests__/support/testDevice';
 
 const CUSTOMER = createCustomer({ fullName: 'Hassan Ali' });
-const COLLEAGUE = { id: 'colleague-id', name: 'David Kim', role: 'agent', isActive: true };
+const OTHER_AGENT = { id: 'other-agent-id', name: 'David Kim', role: 'agent', isActive: true };
 const SUPERVISOR = createProfile({ role: 'supervisor' });
 const DEFAULT_QUERY = { scope: 'own', limit: '30' };
 
 function renderHistory(options: RenderAppOptions = {}) {
   const stubs = {
     'GET /transactions': createPage([createTransaction(), createTransaction({ amountMinor: 20_50 })]),
-    'GET /agents': { items: [COLLEAGUE], nextCursor: null },
+    'GET /agents': { items: [OTHER_AGENT], nextCursor: null },
   };
   return renderApp({ route: '/history', customers: [CUSTOMER], stubs, ...options });
 }
@@ -163,7 +163,7 @@ it('restores the list with Clear filters when nothing matches', async () => {
 
 describe('scope', () => {
   it('gives an agent no branch history, even from the route', async () => {
-    const app = await renderHistory({ route: `/history?scope=branch&agentId=${COLLEAGUE.id}` });
+    const app = await renderHistory({ route: `/history?scope=branch&agentId=${OTHER_AGENT.id}` });
 
     expect(screen.queryByRole('radio', { name: 'Branch' })).toBeNull();
     expect(getLastQuery(app)).toEqual(DEFAULT_QUERY);
@@ -178,11 +178,11 @@ describe('scope', () => {
     await pressControl('radio', 'David Kim');
     await pressControl('button', 'Show results');
 
-    expect(getLastQuery(app)).toEqual({ ...DEFAULT_QUERY, scope: 'branch', agentId: COLLEAGUE.id });
+    expect(getLastQuery(app)).toEqual({ ...DEFAULT_QUERY, scope: 'branch', agentId: OTHER_AGENT.id });
   });
 
   it('drops the agent filter in the supervisor’s own history', async () => {
-    const app = await renderHistory({ agent: SUPERVISOR, route: `/history?agentId=${COLLEAGUE.id}` });
+    const app = await renderHistory({ agent: SUPERVISOR, route: `/history?agentId=${OTHER_AGENT.id}` });
 
     await pressControl('radio', 'Mine');
 

@@ -26,7 +26,7 @@ class Row(NamedTuple):
     """Each cell is `OK`, `HIDDEN` or the status code of the refusal."""
 
     owner: str | int
-    colleague: str | int
+    other_agent: str | int
     other_branch_agent: str | int
     supervisor: str | int
     covering_supervisor: str | int
@@ -117,7 +117,7 @@ def create_covering_supervisor(scenario):
 
 CALLER_FACTORIES = {
     "owner": lambda scenario: scenario.owner,
-    "colleague": lambda scenario: scenario.factory.create_device(branch=scenario.branch),
+    "other_agent": lambda scenario: scenario.factory.create_device(branch=scenario.branch),
     "other_branch_agent": lambda scenario: scenario.factory.create_device(
         branch=scenario.factory.create_branch()
     ),
@@ -142,8 +142,8 @@ def shorten_poll_interval(monkeypatch):
 
 
 @pytest.fixture(scope="module")
-def void_tokens(factory):
-    """Bearer tokens that must open nothing. Those of a session belong to a supervisor."""
+def invalid_tokens(factory):
+    """Bearer tokens that every route must refuse. Those of a session belong to a supervisor."""
     signed_out, deactivated, signed_in = (factory.create_supervisor_device() for _index in range(3))
     signed_out.post("/auth/logout").raise_for_status()
     factory.update_record(deactivated.agent, is_active=False)
@@ -203,17 +203,17 @@ def test_signed_in_callers_get_their_row(client, factory, name):
 
 
 @pytest.mark.parametrize("name", MATRIX)
-def test_void_credentials_are_refused(client, factory, void_tokens, name):
+def test_invalid_credentials_are_refused(client, factory, invalid_tokens, name):
     """Every request also carries a signed-in administrator's cookie."""
     request = API_REQUESTS[name](Scenario(factory))
-    add_session_cookie(request, factory.context.settings, void_tokens["administrator"])
+    add_session_cookie(request, factory.context.settings, invalid_tokens["administrator"])
     status_codes = {}
 
-    for token_name, token in void_tokens.items():
+    for token_name, token in invalid_tokens.items():
         add_access_token(request, token)
         status_codes[token_name] = send_request(client, name, request).status_code
 
-    assert status_codes == dict.fromkeys(void_tokens, 401)
+    assert status_codes == dict.fromkeys(invalid_tokens, 401)
 
 
 def test_refresh_token_is_refused_after_sign_out(client, device):
@@ -241,10 +241,10 @@ def test_live_socket_accepts_every_signed_in_caller(client, factory):
     assert outcomes == ANY_AGENT._asdict()
 
 
-def test_live_socket_refuses_void_credentials(client, void_tokens):
-    close_codes = {name: subscribe_to_updates(client, token) for name, token in void_tokens.items()}
+def test_live_socket_refuses_invalid_credentials(client, invalid_tokens):
+    close_codes = {name: subscribe_to_updates(client, token) for name, token in invalid_tokens.items()}
 
     assert close_codes == {
-        **dict.fromkeys(void_tokens, CloseCode.SESSION_ENDED),
+        **dict.fromkeys(invalid_tokens, CloseCode.SESSION_ENDED),
         "anonymous": CloseCode.INVALID_MESSAGE,
     }

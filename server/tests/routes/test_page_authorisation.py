@@ -32,8 +32,8 @@ ADMINISTRATOR_ROUTES = [name for name in PAGE_REQUESTS if name not in PUBLIC_ROU
 
 
 @pytest.fixture(scope="module")
-def void_tokens(factory):
-    """Session tokens that must open nothing."""
+def invalid_tokens(factory):
+    """Session tokens that every route must refuse."""
     signed_out_token = Scenario(factory).create_administrator_session()
     with factory.database.write() as db:
         end_session(db, signed_out_token)
@@ -70,7 +70,7 @@ def test_public_route_needs_no_session(client, factory, name):
 
 
 @pytest.mark.parametrize("name", ADMINISTRATOR_ROUTES)
-def test_administrator_is_admitted(client, factory, name):
+def test_administrator_is_authorised(client, factory, name):
     scenario = Scenario(factory)
 
     response = send_with_token(
@@ -82,12 +82,12 @@ def test_administrator_is_admitted(client, factory, name):
 
 
 @pytest.mark.parametrize("name", ADMINISTRATOR_ROUTES)
-def test_everyone_else_is_sent_to_sign_in(client, factory, void_tokens, name):
+def test_invalid_session_redirects_to_sign_in(client, factory, invalid_tokens, name):
     request = PAGE_REQUESTS[name](Scenario(factory))
 
     locations = {
         token_name: send_with_token(client, name, request, token).headers.get("location")
-        for token_name, token in void_tokens.items()
+        for token_name, token in invalid_tokens.items()
     }
 
-    assert locations == dict.fromkeys(void_tokens, SIGN_IN_PATH)
+    assert locations == dict.fromkeys(invalid_tokens, SIGN_IN_PATH)
